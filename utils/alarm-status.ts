@@ -1,0 +1,19 @@
+import { MAX_REPLY_ATTEMPTS } from '@/config/limits';
+import type { Alarm } from '@/types/alarm';
+
+export function isAlarmOpen(alarm: Alarm): boolean {
+  return alarm.state === 'sounding' || alarm.state === 'not_acknowledged';
+}
+
+export function isReplyInFlight(alarm: Alarm): boolean {
+  return alarm.replyStartedAt !== null;
+}
+
+/** A `missing_code` failure is final: the body and the template snapshot never change. */
+export function canRetryReply(alarm: Alarm): boolean {
+  return (
+    alarm.state === 'ack_sms_failed' &&
+    alarm.replyError !== 'missing_code' &&
+    alarm.replyAttempts < MAX_REPLY_ATTEMPTS
+  );
+}
