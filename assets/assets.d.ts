@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** Metro asset ID. */
+  const asset: number;
+  export default asset;
+}
