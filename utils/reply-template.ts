@@ -1,0 +1,28 @@
+import type { ReplyTemplate } from '@/types/source';
+
+export type PlaceholderName = 'text' | 'code';
+
+const PLACEHOLDER = /\{\s*(text|code)\s*\}/gi;
+
+/** Replaces in one pass, so a placeholder inside a substituted value stays literal. */
+export function fillPlaceholders(
+  template: string,
+  values: Record<PlaceholderName, string>,
+): string {
+  return template.replace(PLACEHOLDER, (_match, name: string) =>
+    name.toLowerCase() === 'code' ? values.code : values.text,
+  );
+}
+
+export function hasCodePlaceholder(template: string): boolean {
+  return (template.match(PLACEHOLDER) ?? []).some((placeholder) => /code/i.test(placeholder));
+}
+
+/** True for an unknown name such as `{id}` and for an unbalanced brace such as `{code`. */
+export function hasUnknownPlaceholder(template: string): boolean {
+  return /[{}]/.test(template.replace(PLACEHOLDER, ''));
+}
+
+export function needsCodeMarker({ template, codePosition }: ReplyTemplate): boolean {
+  return codePosition === 'after_marker' && hasCodePlaceholder(template);
+}
