@@ -34,5 +34,10 @@ export function usePermissions() {
     await refresh();
   }
 
-  return { isLoading, states: permissionStates, deviceStatus, grantPermission, refresh };
+  // Android has no API that reports restricted settings, so this is their observable symptom.
+  const isSmsRestricted =
+    deviceStatus?.isSideloaded === true &&
+    [permissionStates?.receive_sms, permissionStates?.send_sms].includes('permanently_denied');
+
+  return { isLoading, states: permissionStates, isSmsRestricted, grantPermission, refresh };
 }

@@ -48,7 +48,10 @@ export interface ReadinessSummary {
   faults: ReadinessCheck[];
 }
 
-export type Readiness =
-  | { status: 'loading' }
-  | { status: 'unknown' }
-  | (ReadinessSummary & { checks: ReadinessCheck[]; deviceStatus: DeviceStatus });
+export interface ReadinessResult extends ReadinessSummary {
+  checks: ReadinessCheck[];
+  deviceStatus: DeviceStatus;
+}
+
+/** `unknown`: reading the device or the sources failed. */
+export type Readiness = { status: 'loading' } | { status: 'unknown' } | ReadinessResult;
