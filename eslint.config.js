@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'playwright.config.ts'];
 const SHARED_LAYERS = ['types', 'config', 'utils'];
 const UI_SUPPORT_LAYERS = ['schema', 'locales', 'providers'];
 
@@ -34,7 +34,7 @@ module.exports = defineConfig([
   globalIgnores(['android/', 'build/', '**/.expo/', 'test-results/', 'playwright-report/']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'import/order': [
         'error',
