@@ -2,16 +2,17 @@ import { parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 /** Zero-width characters and direction marks, which arrive with pasted text. */
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const DASHES = /[\u2010-\u2015\u2212]/g;
 /** ASCII, full-width, Arabic-Indic and Persian digits, with the separators used between them. */
 const NUMBER_SYNTAX =
-  /^[\s([]*[+\uFF0B]?[\d\uFF10-\uFF19\u0660-\u0669\u06F0-\u06F9\s()[\]\uFF08\uFF09./\-\u2010-\u2015\u2212]+$/;
+  /^[\s([]*[+\uFF0B]?[\d\uFF10-\uFF19\u0660-\u0669\u06F0-\u06F9\s()[\]\uFF08\uFF09./-]+$/;
 const INTERNATIONAL_PREFIX = /^[\s([]*[+\uFF0B]/;
 /** A bracketed trunk prefix after the country code, as in "+46 (0)70". */
 const BRACKETED_TRUNK_PREFIX = /^([\s([]*(?:[+\uFF0B]|00)[\s(]*\d{1,3}[\s).-]*)\(\s*0\s*\)/;
 
-/** Removes invisible characters and collapses whitespace. */
+/** Removes invisible characters, collapses whitespace, and turns typographic dashes into "-". */
 export function cleanSender(sender: string): string {
-  return sender.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
+  return sender.replace(INVISIBLE_CHARACTERS, '').replace(DASHES, '-').replace(/\s+/g, ' ').trim();
 }
 
 /** Returns the digits of `sender`, after a "+" if it has one, or null if it is not a number. */

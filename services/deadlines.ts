@@ -1,0 +1,33 @@
+/** Event handlers for the passage of time: timeouts, repeats and clock changes. */
+
+import { expireAlarm, repeatAlarm, shiftDeadlines } from './alarm-transitions';
+import type { ServiceContext } from './service-context';
+
+export function expireOverdueAlarms({ alarmCache, device }: ServiceContext): void {
+  const now = device.clock.getTime();
+  for (const alarm of alarmCache.getSoundingAlarms()) {
+    if (alarm.expiresAt <= now) alarmCache.updateAlarm(alarm, expireAlarm(alarm));
+  }
+}
+
+export function repeatDueAlarms({ alarmCache, device }: ServiceContext): void {
+  const now = device.clock.getTime();
+  for (const alarm of alarmCache.getActiveAlarms()) {
+    if (alarm.nextRepeatAt !== null && alarm.nextRepeatAt <= now) {
+      alarmCache.updateAlarm(alarm, repeatAlarm(alarm, now));
+    }
+  }
+}
+
+/** Keeps the remaining time of every deadline after the wall clock moved by `offsetMs`. */
+export function shiftAllDeadlines(context: ServiceContext, offsetMs: number): void {
+  const { alarmCache, sourceCache } = context;
+  for (const alarm of alarmCache.getActiveAlarms()) {
+    if (alarm.ackAt === null) alarmCache.updateAlarm(alarm, shiftDeadlines(alarm, offsetMs));
+  }
+  for (const source of sourceCache.getSources()) {
+    if (source.heartbeatDueAt !== null) {
+      sourceCache.updateHeartbeat(source, source.heartbeatDueAt + offsetMs);
+    }
+  }
+}
