@@ -15,10 +15,22 @@ declare module 'i18next' {
 
 const FALLBACK_LANGUAGE = 'en';
 
+/**
+ * Copies each `_other` message to `_many`. Where Intl.PluralRules exists, Spanish selects `_many`
+ * for whole millions, and a missing form would fall back to English.
+ */
+function addManyForms(messages: object): object {
+  const entries = Object.entries(messages).flatMap<[string, unknown]>(([key, value]) => {
+    if (typeof value !== 'string') return [[key, addManyForms(value)]];
+    return [key, key.replace(/_other$/, '_many')].map((formKey) => [formKey, value]);
+  });
+  return Object.fromEntries(entries);
+}
+
 const resources = {
   de: { translation: de },
   en: { translation: en },
-  es: { translation: es },
+  es: { translation: addManyForms(es) },
   sv: { translation: sv },
 };
 
