@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RESULT_DURATION_MS } from '@/config/limits';
+import { ALARM_COLORS, RADII } from '@/config/theme';
+import { useAlarm } from '@/hooks/use-alarm';
+import { useTimeout } from '@/hooks/use-timeout';
+import type { Alarm } from '@/types/alarm';
+import { isReplyInFlight } from '@/utils/alarm-status';
+
+import { getAlarmResult } from './alarm-result';
+import { AlarmText } from './alarm-text';
+
+interface ResultNoticeProps {
+  acknowledgedAlarm: Alarm;
+  onExpire(): void;
+}
+
+/** The result of the latest acknowledgement, shown while the next alarm is on screen. */
+export function ResultNotice({ acknowledgedAlarm, onExpire }: ResultNoticeProps) {
+  const { t } = useTranslation();
+  const alarm = useAlarm(acknowledgedAlarm.id).data ?? acknowledgedAlarm;
+  const { icon: ResultIcon, backgroundColor, message } = getAlarmResult(alarm, t);
+  const hasFailed = alarm.state === 'ack_sms_failed';
+  useTimeout(onExpire, isReplyInFlight(alarm) ? null : RESULT_DURATION_MS);
+
+  return (
+    <View accessible aria-live="polite" style={[styles.notice, { backgroundColor }]}>
+      <ResultIcon color={ALARM_COLORS.text} size={22} variant="Bold" />
+      <View style={styles.texts}>
+        <AlarmText variant="smallBold" numberOfLines={1}>
+          {t('alarmScreen.result.previous')}
+        </AlarmText>
+        {alarm.replyNumber !== null && (
+          <AlarmText variant="small" numberOfLines={1}>
+            {hasFailed ? t('alarms.status.ack_sms_failed') : message}
+          </AlarmText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADII.banner,
+  },
+  texts: { flex: 1 },
+});

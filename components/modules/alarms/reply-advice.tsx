@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/common/banner';
+import { MAX_REPLY_ATTEMPTS } from '@/config/limits';
+import { usePermissions } from '@/hooks/use-readiness';
+import { useReadinessFix } from '@/hooks/use-readiness-fix';
+import type { Alarm } from '@/types/alarm';
+import { canRetryReply, isAlarmOpen } from '@/utils/alarm-status';
+import { formatSender } from '@/utils/sender';
+
+import { getDisplayStatus } from './alarm-appearance';
+
+/** Tells the user what an acknowledgement will send, or what to do when a retry cannot help. */
+export function ReplyAdvice({ alarm }: { alarm: Alarm }) {
+  const { t } = useTranslation();
+  const { states } = usePermissions();
+  const openFix = useReadinessFix();
+
+  if (isAlarmOpen(alarm) && alarm.replyNumber !== null) {
+    const number = formatSender(alarm.replyNumber);
+    return <Banner tone="info" message={t('alarms.detail.replyNumber', { number })} />;
+  }
+  if (getDisplayStatus(alarm) !== 'ack_sms_failed') return null;
+
+  if (!canRetryReply(alarm)) {
+    const message =
+      alarm.replyError === 'missing_code'
+        ? t('alarms.detail.missingCode')
+        : t('alarms.detail.attemptsExhausted', { total: MAX_REPLY_ATTEMPTS });
+    return <Banner tone="warning" message={message} />;
+  }
+  if (states === null || states.send_sms === 'granted') return null;
+
+  const label = t(states.send_sms === 'denied' ? 'permissions.grant' : 'permissions.openSettings');
+  return (
+    <Banner
+      tone="warning"
+      message={t('alarms.detail.permissionMissing')}
+      action={{ label, onPress: () => openFix({ type: 'permission', permission: 'send_sms' }) }}
+    />
+  );
+}

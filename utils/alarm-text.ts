@@ -1,0 +1,21 @@
+import type { TFunction } from 'i18next';
+
+import { MAX_DISPLAYED_COUNT } from '@/config/limits';
+import type { Alarm } from '@/types/alarm';
+
+export function getDisplayedBody(alarm: Alarm, t: TFunction): string {
+  return alarm.body.trim() || t('alarms.emptyBody');
+}
+
+export function getAcknowledgeLabel(alarm: Alarm, t: TFunction): string {
+  return t(alarm.replyNumber === null ? 'alarms.acknowledge' : 'alarms.acknowledgeAndReply');
+}
+
+/** Joins the non-empty `details` into one line. */
+export function joinDetails(details: (string | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function formatCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
