@@ -1,6 +1,13 @@
 import type { ReplyTemplate } from '@/types/source';
 
-export type PlaceholderName = 'text' | 'code';
+export const PLACEHOLDER_NAMES = ['text', 'code'] as const;
+
+export type PlaceholderName = (typeof PLACEHOLDER_NAMES)[number];
+
+export interface TextSelection {
+  start: number;
+  end: number;
+}
 
 const PLACEHOLDER = /\{\s*(text|code)\s*\}/gi;
 
@@ -25,4 +32,13 @@ export function hasUnknownPlaceholder(template: string): boolean {
 
 export function needsCodeMarker({ template, codePosition }: ReplyTemplate): boolean {
   return codePosition === 'after_marker' && hasCodePlaceholder(template);
+}
+
+/** Replaces `selection`, or appends. Adds no space, because some systems expect "#{code}". */
+export function insertPlaceholder(
+  template: string,
+  name: PlaceholderName,
+  { start, end }: TextSelection = { start: template.length, end: template.length },
+): string {
+  return `${template.slice(0, start)}{${name}}${template.slice(end)}`;
 }

@@ -1,0 +1,77 @@
+import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SwipeCard } from '@/components/common/swipe-card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Switch } from '@/components/ui/switch';
+import { Text } from '@/components/ui/text';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useRuntime } from '@/providers/runtime-context';
+import type { Source } from '@/types/source';
+import { isWordCharacter, normalizeText } from '@/utils/phrase';
+import { formatSender, parseNumber } from '@/utils/sender';
+
+import { SourceTags } from './source-tags';
+
+interface SourceCardProps {
+  source: Source;
+  onEdit(sourceId: string): void;
+  onDelete(source: Source): void;
+}
+
+function getInitial(label: string): string {
+  const characters = [...normalizeText(label)];
+  return (characters.find(isWordCharacter) ?? characters[0] ?? '').toUpperCase();
+}
+
+export const SourceCard = memo(function SourceCard({ source, onEdit, onDelete }: SourceCardProps) {
+  const { t } = useTranslation();
+  const { sources } = useRuntime().services;
+  const setEnabled = useAsyncAction(
+    'setSourceEnabled',
+    (enabled: boolean) => sources.setSourceEnabled(source.id, enabled),
+    t('sources.list.toggleFailed'),
+  );
+  const isNumber = parseNumber(source.phoneNumber) !== null;
+
+  return (
+    <SwipeCard
+      key={source.id}
+      action={{
+        label: t('common.delete'),
+        icon: Trash,
+        isDestructive: true,
+        onPress: () => onDelete(source),
+      }}
+      onPress={() => onEdit(source.id)}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        <IconTile
+          initial={getInitial(source.label)}
+          tone={source.enabled ? 'primary' : 'neutral'}
+        />
+        <View style={styles.titles}>
+          <Text variant="bodyBold">{source.label}</Text>
+          <Text variant="small" color="secondaryText">
+            {isNumber ? formatSender(source.normalizedNumber) : source.phoneNumber}
+          </Text>
+        </View>
+        <Switch
+          label={t('sources.list.enabledSwitch', { label: source.label })}
+          value={source.enabled}
+          onValueChange={setEnabled.run}
+        />
+      </View>
+      <SourceTags source={source} />
+    </SwipeCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingTop: 12 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  titles: { flex: 1 },
+});
