@@ -1,0 +1,7 @@
+declare module '*.css';
+
+declare module '*.png' {
+  /** Metro asset ID. */
+  const asset: number;
+  export default asset;
+}
