@@ -1,7 +1,21 @@
 import type { TFunction } from 'i18next';
 
 import { MAX_DISPLAYED_COUNT } from '@/config/limits';
-import type { Alarm } from '@/types/alarm';
+import type { Alarm, AlarmState } from '@/types/alarm';
+
+import { isReplyInFlight } from './alarm-status';
+import { formatSender } from './sender';
+
+export type DisplayStatus = AlarmState | 'sending';
+
+export function getDisplayStatus(alarm: Alarm): DisplayStatus {
+  return isReplyInFlight(alarm) ? 'sending' : alarm.state;
+}
+
+/** Uses no-break spaces, so that the number stays on one line inside a sentence. */
+export function formatReplyNumber(alarm: Alarm): string {
+  return formatSender(alarm.replyNumber ?? '').replaceAll(' ', '\u00A0');
+}
 
 export function getDisplayedBody(alarm: Alarm, t: TFunction): string {
   return alarm.body.trim() || t('alarms.emptyBody');

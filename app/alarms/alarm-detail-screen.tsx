@@ -1,5 +1,5 @@
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
-import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
+import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { useTranslation } from 'react-i18next';
 
@@ -62,7 +62,7 @@ export function AlarmDetailScreen({ route, navigation }: RootScreenProps<'AlarmD
     return (
       <Button
         label={t(isReplyInFlight(alarm) ? 'alarms.status.sending' : 'alarms.detail.retry')}
-        icon={RotateLeft}
+        icon={Refresh}
         isLoading={retryReply.isRunning || isReplyInFlight(alarm)}
         onPress={retryReply.run}
       />

@@ -9,6 +9,7 @@ import { useMemo, useState } from 'react';
 import { AlarmDetailScreen } from '@/app/alarms/alarm-detail-screen';
 import { PermissionsScreen } from '@/app/onboarding/permissions-screen';
 import { ReadinessScreen } from '@/app/settings/readiness-screen';
+import { SourceEditorNavigator } from '@/app/sources/source-editor-navigator';
 import { useServiceState } from '@/hooks/use-service-state';
 import { useTheme } from '@/hooks/use-theme';
 import { SheetProvider } from '@/providers/sheet-provider';
@@ -49,6 +50,7 @@ export function RootNavigator() {
           <Stack.Screen name="Permissions" component={PermissionsScreen} />
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="AlarmDetail" component={AlarmDetailScreen} />
+          <Stack.Screen name="SourceEditor" component={SourceEditorNavigator} />
           <Stack.Screen name="Readiness" component={ReadinessScreen} />
         </Stack.Navigator>
       </SheetProvider>

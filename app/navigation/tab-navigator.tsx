@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { AlarmsScreen } from '@/app/alarms/alarms-screen';
 import { SettingsScreen } from '@/app/settings/settings-screen';
+import { SourcesScreen } from '@/app/sources/sources-screen';
 import type { TabParamList } from '@/types/navigation';
 
 import { TabBar } from './tab-bar';
@@ -15,6 +16,7 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Alarms" component={AlarmsScreen} />
+      <Tabs.Screen name="Sources" component={SourcesScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -33,9 +33,12 @@ export function Banner({ tone, message, action, style }: BannerProps) {
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <View style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+      <View
+        aria-live="polite"
+        style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+      >
         <Icon icon={ICONS[tone]} color={foreground} size={20} />
-        <Text aria-live="polite" variant="smallSemiBold" color={foreground} style={styles.message}>
+        <Text variant="smallSemiBold" color={foreground} style={styles.message}>
           {message}
         </Text>
       </View>

@@ -31,7 +31,13 @@ export function StackScreen({ title, headerAction, ...props }: StackScreenProps)
             onPress={navigation.goBack}
             style={styles.backButton}
           />
-          <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
             {title}
           </Text>
           {headerAction}

@@ -62,9 +62,11 @@ export function TextField({
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
       {error ? (
-        <Text role="alert" aria-live="polite" variant="smallSemiBold" color="danger">
-          {error}
-        </Text>
+        <View accessible role="alert" aria-live="polite">
+          <Text variant="smallSemiBold" color="danger">
+            {error}
+          </Text>
+        </View>
       ) : null}
       {hint ? (
         <Text variant="small" color="secondaryText">

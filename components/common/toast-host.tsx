@@ -8,6 +8,9 @@ import { SCREEN_PADDING, SHADOWS } from '@/config/theme';
 
 import { Banner } from './banner';
 
+/** A toast appears below the header, so that it never covers the back button. */
+const HEADER_HEIGHT = 68;
+
 type ToastContentProps = ToastConfigParams<unknown>;
 
 const renderToast = (props: ToastContentProps) => <ToastContent {...props} />;
@@ -19,7 +22,7 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + 8}
+      topOffset={insets.top + HEADER_HEIGHT}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 200 }}
     />
   );

@@ -8,7 +8,7 @@ import type { IconGlyph } from '@/components/ui/icon';
 import { ALARM_COLORS } from '@/config/theme';
 import type { Alarm } from '@/types/alarm';
 import { canRetryReply, isReplyInFlight } from '@/utils/alarm-status';
-import { formatSender } from '@/utils/sender';
+import { formatReplyNumber } from '@/utils/alarm-text';
 
 export interface AlarmResult {
   icon: IconGlyph;
@@ -21,7 +21,7 @@ export interface AlarmResult {
 export function getAlarmResult(alarm: Alarm, t: TFunction): AlarmResult {
   const { success, info, warning, neutral } = ALARM_COLORS.results;
   const title = t('alarmScreen.result.acknowledged');
-  const number = formatSender(alarm.replyNumber ?? '');
+  const number = formatReplyNumber(alarm);
 
   if (isReplyInFlight(alarm)) {
     return { icon: Send2, backgroundColor: neutral, title, message: t('alarms.status.sending') };

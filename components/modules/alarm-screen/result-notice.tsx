@@ -6,7 +6,8 @@ import { ALARM_COLORS, RADII } from '@/config/theme';
 import { useAlarm } from '@/hooks/use-alarm';
 import { useTimeout } from '@/hooks/use-timeout';
 import type { Alarm } from '@/types/alarm';
-import { isReplyInFlight } from '@/utils/alarm-status';
+import { isAlarmOpen, isReplyInFlight } from '@/utils/alarm-status';
+import { getDisplayStatus } from '@/utils/alarm-text';
 
 import { getAlarmResult } from './alarm-result';
 import { AlarmText } from './alarm-text';
@@ -20,8 +21,7 @@ interface ResultNoticeProps {
 export function ResultNotice({ acknowledgedAlarm, onExpire }: ResultNoticeProps) {
   const { t } = useTranslation();
   const alarm = useAlarm(acknowledgedAlarm.id).data ?? acknowledgedAlarm;
-  const { icon: ResultIcon, backgroundColor, message } = getAlarmResult(alarm, t);
-  const hasFailed = alarm.state === 'ack_sms_failed';
+  const { icon: ResultIcon, backgroundColor } = getAlarmResult(alarm, t);
   useTimeout(onExpire, isReplyInFlight(alarm) ? null : RESULT_DURATION_MS);
 
   return (
@@ -31,9 +31,9 @@ export function ResultNotice({ acknowledgedAlarm, onExpire }: ResultNoticeProps)
         <AlarmText variant="smallBold" numberOfLines={1}>
           {t('alarmScreen.result.previous')}
         </AlarmText>
-        {alarm.replyNumber !== null && (
+        {!isAlarmOpen(alarm) && (
           <AlarmText variant="small" numberOfLines={1}>
-            {hasFailed ? t('alarms.status.ack_sms_failed') : message}
+            {t(`alarms.status.${getDisplayStatus(alarm)}`)}
           </AlarmText>
         )}
       </View>

@@ -27,7 +27,7 @@ export function StackHeader({ kind, stack }: { kind: AlarmKind; stack: AlarmStac
         </AlarmText>
       </View>
       {isSounding && soundingCount > 1 && (
-        <View style={styles.pager}>
+        <View aria-live="polite" style={styles.pager}>
           <Touchable
             aria-label={t('alarmScreen.previous')}
             disabled={index === 0}
@@ -36,7 +36,7 @@ export function StackHeader({ kind, stack }: { kind: AlarmKind; stack: AlarmStac
           >
             <ArrowLeft2 color={ALARM_COLORS.text} size={20} />
           </Touchable>
-          <AlarmText variant="bodySemiBold" aria-live="polite">
+          <AlarmText variant="bodySemiBold">
             {t('alarmScreen.position', { position: index + 1, total: soundingCount })}
           </AlarmText>
           <Touchable

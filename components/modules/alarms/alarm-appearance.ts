@@ -6,10 +6,7 @@ import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 
 import type { IconGlyph } from '@/components/ui/icon';
 import type { Tone } from '@/config/theme';
-import type { Alarm, AlarmState } from '@/types/alarm';
-import { isReplyInFlight } from '@/utils/alarm-status';
-
-type DisplayStatus = AlarmState | 'sending';
+import type { DisplayStatus } from '@/utils/alarm-text';
 
 export const STATUS_APPEARANCES: Record<DisplayStatus, { tone: Tone; icon: IconGlyph }> = {
   sounding: { tone: 'danger', icon: Notification },
@@ -19,7 +16,3 @@ export const STATUS_APPEARANCES: Record<DisplayStatus, { tone: Tone; icon: IconG
   ack_sms: { tone: 'info', icon: MessageTick },
   ack_sms_failed: { tone: 'success', icon: TickCircle },
 };
-
-export function getDisplayStatus(alarm: Alarm): DisplayStatus {
-  return isReplyInFlight(alarm) ? 'sending' : alarm.state;
-}

@@ -14,10 +14,10 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { Alarm } from '@/types/alarm';
 import { isAlarmOpen } from '@/utils/alarm-status';
-import { getDisplayedBody, joinDetails } from '@/utils/alarm-text';
+import { getDisplayedBody, getDisplayStatus, joinDetails } from '@/utils/alarm-text';
 import { formatSender } from '@/utils/sender';
 
-import { getDisplayStatus, STATUS_APPEARANCES } from './alarm-appearance';
+import { STATUS_APPEARANCES } from './alarm-appearance';
 import { StatusTag } from './status-tag';
 
 export const AlarmRow = memo(function AlarmRow({ alarm }: { alarm: Alarm }) {

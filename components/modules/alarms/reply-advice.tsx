@@ -6,9 +6,7 @@ import { usePermissions } from '@/hooks/use-readiness';
 import { useReadinessFix } from '@/hooks/use-readiness-fix';
 import type { Alarm } from '@/types/alarm';
 import { canRetryReply, isAlarmOpen } from '@/utils/alarm-status';
-import { formatSender } from '@/utils/sender';
-
-import { getDisplayStatus } from './alarm-appearance';
+import { formatReplyNumber, getDisplayStatus } from '@/utils/alarm-text';
 
 /** Tells the user what an acknowledgement will send, or what to do when a retry cannot help. */
 export function ReplyAdvice({ alarm }: { alarm: Alarm }) {
@@ -17,7 +15,7 @@ export function ReplyAdvice({ alarm }: { alarm: Alarm }) {
   const openFix = useReadinessFix();
 
   if (isAlarmOpen(alarm) && alarm.replyNumber !== null) {
-    const number = formatSender(alarm.replyNumber);
+    const number = formatReplyNumber(alarm);
     return <Banner tone="info" message={t('alarms.detail.replyNumber', { number })} />;
   }
   if (getDisplayStatus(alarm) !== 'ack_sms_failed') return null;

@@ -14,10 +14,10 @@ import { RADII } from '@/config/theme';
 import { useRemainingSeconds } from '@/hooks/use-remaining-seconds';
 import { useTheme } from '@/hooks/use-theme';
 import type { Alarm } from '@/types/alarm';
-import { joinDetails } from '@/utils/alarm-text';
+import { getDisplayStatus, joinDetails } from '@/utils/alarm-text';
 import { formatCountdown } from '@/utils/formatter';
 
-import { getDisplayStatus, STATUS_APPEARANCES } from './alarm-appearance';
+import { STATUS_APPEARANCES } from './alarm-appearance';
 
 export function StatusTag({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation();

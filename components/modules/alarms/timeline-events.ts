@@ -13,9 +13,8 @@ import { MAX_REPLY_ATTEMPTS } from '@/config/limits';
 import type { Tone } from '@/config/theme';
 import type { Alarm } from '@/types/alarm';
 import { isReplyInFlight } from '@/utils/alarm-status';
-import { joinDetails } from '@/utils/alarm-text';
+import { formatReplyNumber, joinDetails } from '@/utils/alarm-text';
 import type { Formatter } from '@/utils/formatter';
-import { formatSender } from '@/utils/sender';
 
 export interface TimelineEvent {
   time: number;
@@ -81,15 +80,15 @@ export function getTimelineEvents(alarm: Alarm, t: TFunction, formatter: Formatt
     if (alarm.replyNumber !== null) {
       events.push({
         time: alarm.replyStartedAt ?? alarm.replyFinishedAt ?? alarm.ackAt,
-        ...describeReply(alarm, alarm.replyNumber, t),
+        ...describeReply(alarm, t),
       });
     }
   }
   return events;
 }
 
-function describeReply(alarm: Alarm, number: string, t: TFunction): Omit<TimelineEvent, 'time'> {
-  const recipient = t('alarms.timeline.recipient', { number: formatSender(number) });
+function describeReply(alarm: Alarm, t: TFunction): Omit<TimelineEvent, 'time'> {
+  const recipient = t('alarms.timeline.recipient', { number: formatReplyNumber(alarm) });
   if (isReplyInFlight(alarm)) {
     return {
       icon: Send2,
