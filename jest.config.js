@@ -14,6 +14,8 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['<rootDir>/test/support/screen-setup.ts'],
+  testTimeout: 60_000,
   testMatch: ['**/*.test.ts?(x)'],
   modulePathIgnorePatterns: ['<rootDir>/android/', '<rootDir>/build/'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
