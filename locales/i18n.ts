@@ -20,11 +20,12 @@ const FALLBACK_LANGUAGE = 'en';
  * for whole millions, and a missing form would fall back to English.
  */
 function addManyForms(messages: object): object {
-  const entries = Object.entries(messages).flatMap<[string, unknown]>(([key, value]) => {
-    if (typeof value !== 'string') return [[key, addManyForms(value)]];
-    return [key, key.replace(/_other$/, '_many')].map((formKey) => [formKey, value]);
-  });
-  return Object.fromEntries(entries);
+  const result: Record<string, unknown> = {};
+  for (const [key, value] of Object.entries(messages)) {
+    result[key] = typeof value === 'string' ? value : addManyForms(value);
+    if (key.endsWith('_other')) result[key.replace(/_other$/, '_many')] = result[key];
+  }
+  return result;
 }
 
 const resources = {

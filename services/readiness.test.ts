@@ -76,6 +76,10 @@ describe('getReadinessChecks', () => {
     ['the ringer is silent and every source overrides it', { status: { ringerMode: 'silent' } }],
     ['Do Not Disturb is lifted for every source', { status: LIFTABLE_MODE }],
     [
+      'the mode that hides the alarm screen is lifted',
+      { status: { ...LIFTABLE_MODE, isDoNotDisturbHidingAlarmScreen: true } },
+    ],
+    [
       'send_sms is denied and only a disabled source replies',
       { permissions: { send_sms: 'denied' }, sources: [{}, { enabled: false, ackNumber: '3315' }] },
     ],

@@ -50,7 +50,8 @@ function getSmsChecks({ permissionStates, sources }: ReadinessInput): CheckList 
   ];
 }
 
-function getScreenChecks({ permissionStates, deviceStatus }: ReadinessInput): CheckList {
+function getScreenChecks(input: ReadinessInput): CheckList {
+  const { permissionStates, deviceStatus } = input;
   const notifications = checkPermission(
     'notifications',
     'warning',
@@ -58,7 +59,8 @@ function getScreenChecks({ permissionStates, deviceStatus }: ReadinessInput): Ch
     'notifications',
   );
   const isChannelBlocked = notifications.isPassed && !deviceStatus.isAlarmChannelEnabled;
-  const isScreenHidden = deviceStatus.isDoNotDisturbHidingAlarmScreen;
+  const isScreenHidden =
+    deviceStatus.isDoNotDisturbHidingAlarmScreen && !isDoNotDisturbAlwaysLifted(input);
   const lockScreen = checkPermission(
     'lock_screen',
     'warning',
@@ -97,18 +99,30 @@ function getSoundChecks(input: ReadinessInput): CheckList {
   ];
 }
 
-function checkDoNotDisturb({ permissionStates, deviceStatus, sources }: ReadinessInput) {
-  const canLift = deviceStatus.canLiftDoNotDisturb && permissionStates.do_not_disturb === 'granted';
-  const liftingSources = sources.filter((source) => canLift && source.overrideSilent);
-  const isAlwaysLifted = canLift && liftingSources.length === sources.length;
+function checkDoNotDisturb(input: ReadinessInput): ReadinessCheck {
+  const { deviceStatus, sources } = input;
   // A policy that blocks alarms mutes them only while Do Not Disturb is active.
-  const isEverySourceMuted = deviceStatus.ringerMode === 'silent' && liftingSources.length === 0;
+  const isEverySourceMuted =
+    deviceStatus.ringerMode === 'silent' &&
+    !(canLiftBlockingMode(input) && sources.some((source) => source.overrideSilent));
   return checkSetting(
     'do_not_disturb',
     isEverySourceMuted ? 'critical' : 'warning',
-    !deviceStatus.isDoNotDisturbBlockingAlarms || isAlwaysLifted,
+    !deviceStatus.isDoNotDisturbBlockingAlarms || isDoNotDisturbAlwaysLifted(input),
     'do_not_disturb',
   );
+}
+
+function canLiftBlockingMode({ permissionStates, deviceStatus }: ReadinessInput): boolean {
+  return (
+    deviceStatus.isDoNotDisturbBlockingAlarms &&
+    deviceStatus.canLiftDoNotDisturb &&
+    permissionStates.do_not_disturb === 'granted'
+  );
+}
+
+function isDoNotDisturbAlwaysLifted(input: ReadinessInput): boolean {
+  return canLiftBlockingMode(input) && input.sources.every((source) => source.overrideSilent);
 }
 
 function getBackgroundChecks({ deviceStatus }: ReadinessInput): CheckList {

@@ -21,7 +21,7 @@ export function GuidanceRow({ icon, title, children }: GuidanceRowProps) {
       <ListRow icon={icon} title={title} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} title={title} onClose={closeSheet}>
         {children}
-        <Button label={t('common.done')} variant="outline" onPress={closeSheet} />
+        <Button label={t('common.close')} variant="outline" onPress={closeSheet} />
       </Sheet>
     </>
   );

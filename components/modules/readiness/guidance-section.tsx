@@ -34,7 +34,9 @@ export function GuidanceSection({ vendor }: { vendor?: Vendor }) {
   return (
     <RowSection title={t('readiness.sections.guidance')}>
       <GuidanceRow icon={Setting2} title={vendorTitle}>
-        <Text color="secondaryText">{t('readiness.vendor.intro')}</Text>
+        <Text variant="small" color="secondaryText">
+          {t('readiness.vendor.intro')}
+        </Text>
         <StepList
           steps={[
             t(`readiness.vendor.step1.${family}`),

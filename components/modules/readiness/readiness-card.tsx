@@ -19,7 +19,7 @@ export function ReadinessCard() {
       <IconTile tone={tone} icon={icon} />
       <View style={styles.texts}>
         <Text variant="bodyBold">{t('readiness.title')}</Text>
-        <Text variant="small" color="secondaryText">
+        <Text variant="small" color={tone === 'danger' ? 'danger' : 'secondaryText'}>
           {label}
         </Text>
       </View>

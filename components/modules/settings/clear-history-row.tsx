@@ -33,7 +33,7 @@ export function ClearHistoryRow() {
         isOpen={isConfirming}
         title={t('settings.clear.confirmTitle')}
         message={t('settings.clear.confirmMessage')}
-        confirmLabel={t('settings.clear.title')}
+        confirmLabel={t('settings.clear.confirm')}
         isDestructive
         isLoading={action.isRunning}
         onConfirm={action.run}

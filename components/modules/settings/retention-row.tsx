@@ -76,7 +76,7 @@ export function RetentionRow() {
         isOpen={openSheet === 'confirmation'}
         title={t('settings.retention.confirmTitle', { count: pendingChange.expiredCount })}
         message={t('settings.retention.confirmMessage', pendingChange)}
-        confirmLabel={t('settings.retention.confirm', pendingChange)}
+        confirmLabel={t('settings.retention.confirm')}
         isDestructive
         isLoading={saveAction.isRunning}
         onConfirm={() => saveAction.run(pendingChange.retentionDays)}
