@@ -1,9 +1,13 @@
 import { and, or, type SQL, sql } from 'drizzle-orm';
 
 import { MIN_NUMBER_DIGITS } from '@/config/limits';
+import { normalizeText } from '@/utils/phrase';
 import { parseNumber } from '@/utils/sender';
 
 import { alarms } from './tables';
+
+/** Later words are ignored, because SQLite limits the depth of an expression. */
+const MAX_TERM_COUNT = 50;
 
 /**
  * Returns a GLOB pattern that finds `text` in any case. LIKE folds only ASCII, so it would not
@@ -34,7 +38,7 @@ function buildNumberCondition(searchText: string): SQL | undefined {
 
 /** Returns undefined for a blank `searchText`. Every word must occur, in any searched column. */
 export function buildSearchCondition(searchText: string): SQL | undefined {
-  const terms = new Set(searchText.normalize('NFC').match(/\S+/g));
-  if (terms.size === 0) return undefined;
-  return or(and(...Array.from(terms, buildTermCondition)), buildNumberCondition(searchText));
+  const terms = normalizeText(searchText).match(/\S+/g)?.slice(0, MAX_TERM_COUNT);
+  if (terms === undefined) return undefined;
+  return or(and(...terms.map(buildTermCondition)), buildNumberCondition(searchText));
 }

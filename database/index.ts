@@ -11,6 +11,8 @@ import { createSettingsRepository } from './settings-repository';
 import { createSourceRepository } from './source-repository';
 
 const PRAGMAS = [
+  // Without the shared-memory file, a database on a full disk still opens.
+  'PRAGMA locking_mode = EXCLUSIVE',
   'PRAGMA journal_mode = WAL',
   // A commit must survive power loss, because the pending queue entry is deleted after it.
   'PRAGMA synchronous = FULL',
@@ -28,6 +30,8 @@ export function createDatabase(openSqlDriver: () => Promise<SqlDriver>) {
       if (driver === null) throw new Error('Database.open must resolve before the first query');
       return { rows: await driver.execute(statement, parameters) };
     },
+    // The proxy driver reads `casing` only from its third argument; the second is for batches.
+    undefined,
     { casing: 'snake_case' },
   );
 
