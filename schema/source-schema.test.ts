@@ -203,7 +203,11 @@ describe.each([
     expect(getErrors({ [field]: value })).toEqual([]);
   });
 
-  it.each([min - 1, max + 1, min + 0.5, NaN])('refuses %d', (value) => {
+  it.each([min + 0.5, NaN])('refuses the non-integer %d', (value) => {
+    expect(getErrors({ [field]: value })).toEqual(['notInteger']);
+  });
+
+  it.each([min - 1, max + 1])('refuses %d as out of range', (value) => {
     expect(getErrors({ [field]: value })).toEqual([expected]);
   });
 });

@@ -51,8 +51,14 @@ function createListSchema(rules: ListRules) {
     .test(createTest((items: string[]) => getListError(items, rules)));
 }
 
-function createIntegerSchema(min: number, max: number, message: ValidationErrorKey) {
-  return number().defined().typeError(message).integer(message).min(min, message).max(max, message);
+function createIntegerSchema(min: number, max: number, rangeError: ValidationErrorKey) {
+  const typeError: ValidationErrorKey = 'sources.errors.notInteger';
+  return number()
+    .defined()
+    .typeError(typeError)
+    .integer(typeError)
+    .min(min, rangeError)
+    .max(max, rangeError);
 }
 
 const replyTemplateSchema = object({

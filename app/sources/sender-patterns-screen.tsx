@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { SectionHeading } from '@/components/common/section-heading';
 import { ListField } from '@/components/modules/sources/list-field';
-import { NotePanel } from '@/components/modules/sources/note-panel';
 import { OptionScreen } from '@/components/modules/sources/option-screen';
 import { Text } from '@/components/ui/text';
 import { useSourceEditor } from '@/providers/source-editor-context';
@@ -29,8 +28,8 @@ export function SenderPatternsScreen() {
       />
       <View style={styles.examples}>
         <SectionHeading>{t('sourceOptions.senders.wildcardHeading')}</SectionHeading>
-        <NotePanel caption={t('sourceOptions.senders.nameExample')} body="*-PLANTA" />
-        <NotePanel caption={t('sourceOptions.senders.numberExample')} body="38*" />
+        <Text variant="small">{t('sourceOptions.senders.nameExample')}</Text>
+        <Text variant="small">{t('sourceOptions.senders.numberExample')}</Text>
         <Text variant="small" color="secondaryText">
           {t('sourceOptions.senders.precedence')}
         </Text>
@@ -39,4 +38,4 @@ export function SenderPatternsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ examples: { gap: 8 } });
+const styles = StyleSheet.create({ examples: { gap: 6, marginTop: 8 } });

@@ -38,14 +38,14 @@ export function SourcesScreen() {
     <TabScreen
       title={t('common.tabs.Sources')}
       subtitle={
-        <Text variant="small" color="secondaryText">
+        <Text variant="small" color="secondaryText" maxFontSizeMultiplier={1.5}>
           {t('sources.list.subtitle')}
         </Text>
       }
       isScrollable={false}
     >
       {sources.length === 0 ? (
-        <ScrollView contentContainerStyle={[styles.content, styles.empty]}>
+        <ScrollView contentContainerStyle={styles.empty}>
           <EmptyState
             icon={CallIncoming}
             title={t('sources.list.emptyTitle')}
@@ -65,14 +65,16 @@ export function SourcesScreen() {
           contentContainerStyle={styles.content}
         />
       )}
-      <IconButton
-        icon={Add}
-        label={t('sources.list.add')}
-        variant="fill"
-        iconSize={30}
-        onPress={() => openEditor(null)}
-        style={styles.addButton}
-      />
+      {sources.length > 0 && (
+        <IconButton
+          icon={Add}
+          label={t('sources.list.add')}
+          variant="fill"
+          iconSize={30}
+          onPress={() => openEditor(null)}
+          style={styles.addButton}
+        />
+      )}
       {deletion && (
         <DeleteSourceSheet
           {...deletion}
@@ -85,7 +87,7 @@ export function SourcesScreen() {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 8, paddingBottom: ADD_BUTTON_SIZE + SCREEN_PADDING },
-  empty: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING },
+  empty: { flexGrow: 1, padding: SCREEN_PADDING },
   item: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
   addButton: {
     position: 'absolute',

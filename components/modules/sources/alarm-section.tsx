@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
 import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
-import Musicnote from 'iconsax-react-nativejs/dist/esm/Musicnote';
-import Timer from 'iconsax-react-nativejs/dist/esm/Timer';
+import Music from 'iconsax-react-nativejs/dist/esm/Music';
+import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import VolumeHigh from 'iconsax-react-nativejs/dist/esm/VolumeHigh';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,7 @@ export function AlarmSection({ registerField }: { registerField: RegisterField }
         <SectionHeading>{t('sources.editor.alarmSection')}</SectionHeading>
         <RowGroup>
           <ListRow
-            icon={Musicnote}
+            icon={Music}
             title={t('sources.sound.title')}
             value={getSoundName(values, t)}
             onPress={() => setOpenSheet('sound')}
@@ -49,7 +49,7 @@ export function AlarmSection({ registerField }: { registerField: RegisterField }
           <OptionRow
             names={['durationSec']}
             registerField={registerField}
-            icon={Timer}
+            icon={Timer1}
             title={t('sources.duration.title')}
             value={formatDuration(values.durationSec)}
             onPress={() => setOpenSheet('duration')}

@@ -1,15 +1,12 @@
 import { type FormikErrors, useFormikContext } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useRuntime } from '@/providers/runtime-context';
 import type { SourceValues } from '@/types/source';
-
-/** The buttons stack below this width, at a font scale of 1. */
-const MIN_BUTTON_WIDTH = 130;
 
 interface EditorFooterProps {
   /** Called on Save with the validation result, which is empty for valid values. */
@@ -19,7 +16,6 @@ interface EditorFooterProps {
 export function EditorFooter({ onValidated }: EditorFooterProps) {
   const { t } = useTranslation();
   const { alarms } = useRuntime().services;
-  const { fontScale } = useWindowDimensions();
   const { values, validateForm, submitForm } = useFormikContext<SourceValues>();
   // A second tap can arrive before the render that disables the button.
   const isSavingRef = useRef(false);
@@ -47,7 +43,6 @@ export function EditorFooter({ onValidated }: EditorFooterProps) {
     startTestAlarm,
     t('sources.editor.testFailed'),
   );
-  const buttonStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
 
   return (
     <View style={styles.footer}>
@@ -56,13 +51,13 @@ export function EditorFooter({ onValidated }: EditorFooterProps) {
         variant="outline"
         disabled={testAlarm.isRunning}
         onPress={testAlarm.run}
-        style={buttonStyle}
+        style={styles.button}
       />
       <Button
         label={t('sources.editor.save')}
         isLoading={save.isRunning}
         onPress={save.run}
-        style={buttonStyle}
+        style={styles.button}
       />
     </View>
   );
@@ -70,4 +65,6 @@ export function EditorFooter({ onValidated }: EditorFooterProps) {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 8 },
+  // The buttons stack when their labels do not fit side by side.
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

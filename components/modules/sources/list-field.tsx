@@ -1,4 +1,5 @@
 import { useField } from 'formik';
+import AddCircle from 'iconsax-react-nativejs/dist/esm/AddCircle';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '@/components/common/row-group';
 import { TextField } from '@/components/common/text-field';
-import { Button } from '@/components/ui/button';
 import type { IconGlyph } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -23,7 +23,7 @@ interface ListFieldProps {
   path: SourceFieldPath;
   rules: ListRules;
   label: string;
-  /** Accessible name of the Add button. */
+  /** Accessible name of the button that adds the typed item. */
   addLabel: string;
   placeholder: string;
   icon: IconGlyph;
@@ -71,11 +71,11 @@ export function ListField({ path, rules, addLabel, ...fieldProps }: ListFieldPro
         onChangeText={(text) => updateList(items, text)}
         onSubmitEditing={addDraft}
         trailing={
-          <Button
-            label={t('sourceOptions.list.add')}
-            aria-label={addLabel}
-            variant="text"
-            isCompact
+          <IconButton
+            icon={AddCircle}
+            label={addLabel}
+            variant="plain"
+            iconSize={26}
             disabled={draftItem === ''}
             onPress={addDraft}
           />

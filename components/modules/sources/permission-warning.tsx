@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/banner';
-import { useAsyncAction } from '@/hooks/use-async-action';
 import { usePermissions } from '@/hooks/use-readiness';
+import { useReadinessFix } from '@/hooks/use-readiness-fix';
 import type { PermissionName } from '@/types/system-device';
 
 interface PermissionWarningProps {
@@ -13,10 +13,11 @@ interface PermissionWarningProps {
 /** Renders nothing while the permission is granted or its state is unknown. */
 export function PermissionWarning({ name, message }: PermissionWarningProps) {
   const { t } = useTranslation();
-  const { states, grantPermission } = usePermissions();
-  const grant = useAsyncAction('grantPermission', () => grantPermission(name));
+  const { states } = usePermissions();
+  const openFix = useReadinessFix();
   if (states === null || states[name] === 'granted') return null;
 
   const label = t(states[name] === 'denied' ? 'permissions.grant' : 'permissions.openSettings');
-  return <Banner tone="warning" message={message} action={{ label, onPress: grant.run }} />;
+  const onPress = () => openFix({ type: 'permission', permission: name });
+  return <Banner tone="warning" message={message} action={{ label, onPress }} />;
 }

@@ -54,7 +54,9 @@ export const SourceCard = memo(function SourceCard({ source, onEdit, onDelete }:
           tone={source.enabled ? 'primary' : 'neutral'}
         />
         <View style={styles.titles}>
-          <Text variant="bodyBold">{source.label}</Text>
+          <Text variant="bodyBold" android_hyphenationFrequency="normal">
+            {source.label}
+          </Text>
           <Text variant="small" color="secondaryText">
             {isNumber ? formatSender(source.normalizedNumber) : source.phoneNumber}
           </Text>

@@ -1,10 +1,10 @@
 import Activity from 'iconsax-react-nativejs/dist/esm/Activity';
 import Filter from 'iconsax-react-nativejs/dist/esm/Filter';
-import Musicnote from 'iconsax-react-nativejs/dist/esm/Musicnote';
+import Music from 'iconsax-react-nativejs/dist/esm/Music';
 import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
 import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
-import Timer from 'iconsax-react-nativejs/dist/esm/Timer';
+import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import VolumeHigh from 'iconsax-react-nativejs/dist/esm/VolumeHigh';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -45,8 +45,8 @@ export function SourceTags({ source }: { source: Source }) {
 
   return (
     <View style={styles.tags}>
-      <Tag icon={Musicnote} label={getSoundName(source, t)} />
-      <Tag icon={Timer} label={formatDuration(source.durationSec)} />
+      <Tag icon={Music} label={getSoundName(source, t)} />
+      <Tag icon={Timer1} label={formatDuration(source.durationSec)} />
       {options.map(
         ({ icon, label, isOn }) =>
           isOn && <Tag key={label} icon={icon} label={label} isLabelHidden />,
