@@ -24,6 +24,7 @@ export function useHistoryQuery<Data>(
     let isActive = true;
     let isRunning = false;
     let queriedVersion: number | undefined;
+    let previousResult: QueryResult<Data> | undefined;
 
     async function runQuery(): Promise<QueryResult<Data>> {
       try {
@@ -40,7 +41,10 @@ export function useHistoryQuery<Data>(
       while (isActive && queriedVersion !== services.store.getState().historyVersion) {
         queriedVersion = services.store.getState().historyVersion;
         const result = await runQuery();
-        if (isActive) setLatest({ query, result });
+        const isUnchanged =
+          result.status === previousResult?.status && result.data === previousResult.data;
+        if (isActive && !isUnchanged) setLatest({ query, result });
+        previousResult = result;
       }
       isRunning = false;
     }
