@@ -19,6 +19,7 @@ export function createSettlingClock(startTime: number, isBusy: () => boolean): F
 export function createRealTimeClock(startTime: number, isBusy: () => boolean) {
   const mutex = new Mutex();
   let isSkipping = false;
+  let isPaused = false;
   const clock = createSettlingClock(startTime, () => isSkipping && isBusy());
 
   async function followRealTime(): Promise<never> {
@@ -26,7 +27,7 @@ export function createRealTimeClock(startTime: number, isBusy: () => boolean) {
     for (;;) {
       await new Promise((resolve) => setTimeout(resolve, TICK_INTERVAL_MS));
       const tickTime = Math.round(performance.now());
-      await mutex.runExclusive(() => clock.advance(tickTime - previousTickTime));
+      await mutex.runExclusive(() => clock.advance(isPaused ? 0 : tickTime - previousTickTime));
       previousTickTime = tickTime;
     }
   }
@@ -39,6 +40,11 @@ export function createRealTimeClock(startTime: number, isBusy: () => boolean) {
     });
   }
 
+  /** While paused, only `skipTime` advances the clock. */
+  function setTimePaused(value: boolean): void {
+    isPaused = value;
+  }
+
   void followRealTime();
-  return { clock, skipTime };
+  return { clock, skipTime, setTimePaused };
 }

@@ -25,7 +25,7 @@ export async function createSimulator() {
   if (savedState === null) await seedDatabase(database, dataSet, startTime);
 
   const time = savedState ? Date.now() + savedState.timeOffsetMs : startTime;
-  const { clock, skipTime } = createRealTimeClock(time, database.isBusy);
+  const { clock, ...timeControls } = createRealTimeClock(time, database.isBusy);
   const { phone, pickerStore } = addPickerDialogs(
     createFakePhone({ clock, createId: () => crypto.randomUUID() }),
   );
@@ -55,5 +55,5 @@ export async function createSimulator() {
     relaunchPreview(newDataSet);
   }
 
-  return { phone, clock, appProcess, pickerStore, skipTime, startFlood, resetPhone };
+  return { phone, clock, appProcess, pickerStore, startFlood, resetPhone, ...timeControls };
 }

@@ -7,6 +7,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSimulator, type Simulator } from './simulator';
 import { connectBackGesture } from '../browser/back-gesture';
 import { connectDownloads } from '../browser/downloads';
+import { applyFontSize } from '../browser/large-font';
 import { connectSpeaker } from '../browser/speaker';
 import { acquireTabLock } from '../browser/tab-lock';
 
@@ -31,6 +32,7 @@ export function startPreview(): StoreApi<StartupState> {
       createSimulator(),
       loadAsync({ Quicksand_500Medium, Quicksand_600SemiBold, Quicksand_700Bold }),
     ]);
+    applyFontSize();
     connectBackGesture();
     connectSpeaker(simulator.phone.store);
     connectDownloads(simulator.phone.store);

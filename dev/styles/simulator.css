@@ -74,6 +74,7 @@
 .control-row {
   display: flex;
   align-items: center;
+  justify-content: space-between;
   gap: 12px;
   min-height: 44px;
   text-align: start;
@@ -81,10 +82,6 @@
 
 .control-row + .control-row {
   border-top: 1px solid var(--border);
-}
-
-.control-row label {
-  flex: 1;
 }
 
 .control-row select {

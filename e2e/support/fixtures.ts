@@ -1,9 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { type AppActions, createAppActions } from './actions';
 import { createPhoneDriver, type PhoneDriver } from './phone-driver';
 
 /** Every test that uses `phone` also fails on a console error or an uncaught exception. */
-export const test = baseTest.extend<{ phone: PhoneDriver }>({
+export const test = baseTest.extend<{ phone: PhoneDriver; app: AppActions }>({
   async phone({ page }, provideFixture) {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
@@ -13,6 +14,7 @@ export const test = baseTest.extend<{ phone: PhoneDriver }>({
     await provideFixture(createPhoneDriver(page));
     expect(errors).toEqual([]);
   },
+  app: ({ phone }, provideFixture) => provideFixture(createAppActions(phone)),
 });
 
 export { expect };

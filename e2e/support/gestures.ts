@@ -1,9 +1,10 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { HOLD_DURATION_MS } from '@/config/limits';
 
 const SWIPE_DISTANCE_PX = 160;
 const SWIPE_STEP_COUNT = 8;
+const FLING_TIMEOUT_MS = 200;
 
 /** Touches the centre of `target`. A mouse drag would also fire the `onPress` of a row. */
 export async function startTouch(target: Locator) {
@@ -12,10 +13,12 @@ export async function startTouch(target: Locator) {
   const box = await target.boundingBox();
   if (box === null) throw new Error('startTouch requires a visible target');
   const origin = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-  const session = await target.page().context().newCDPSession(target.page());
+  const page = target.page();
+  const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [origin] });
 
   return {
+    page,
     async moveTo(offsetX: number): Promise<void> {
       const touchPoints = [{ x: origin.x + offsetX, y: origin.y }];
       await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
@@ -27,19 +30,26 @@ export async function startTouch(target: Locator) {
   };
 }
 
-/** The release is timed by the page, so a slow machine cannot end the hold early. */
+/** Uses the page's own timers, so a slow machine cannot end a hold before the app times it. */
+function waitInPage(page: Page, durationMs: number): Promise<void> {
+  return page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    durationMs,
+  );
+}
+
 export async function holdButton(button: Locator, durationMs = HOLD_DURATION_MS + 250) {
-  const touch = await startTouch(button);
-  await button
-    .page()
-    .evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), durationMs);
-  await touch.release();
+  const { page, release } = await startTouch(button);
+  await waitInPage(page, durationMs);
+  await release();
 }
 
 export async function swipeLeft(row: Locator): Promise<void> {
-  const touch = await startTouch(row);
+  const { page, moveTo, release } = await startTouch(row);
   for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
-    await touch.moveTo((-SWIPE_DISTANCE_PX * step) / SWIPE_STEP_COUNT);
+    await moveTo((-SWIPE_DISTANCE_PX * step) / SWIPE_STEP_COUNT);
   }
-  await touch.release();
+  // A release in motion starts a fling, and Chromium drops the tap that interrupts a fling.
+  await waitInPage(page, FLING_TIMEOUT_MS);
+  await release();
 }

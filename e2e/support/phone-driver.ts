@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { DEFAULT_SOURCE_VALUES } from '@/config/source-defaults';
 import type { PhoneConditionChanges, PhoneState } from '@/dev/fakes/phone-state';
 import type { DataSet } from '@/dev/runtime/launch-options';
 import type {} from '@/dev/runtime/start-preview';
+import { PLANT_SOURCE } from '@/test/support/plant-source';
 import type { SourceValues } from '@/types/source';
 
 /** 03:12 in the browser's time zone, which the Playwright configuration sets to UTC. */
@@ -57,11 +57,15 @@ export function createPhoneDriver(page: Page) {
       return page.evaluate((value) => window.simulator.skipTime(value), durationMs);
     },
 
-    /** Saves a source without the editor, for a test of something else. */
-    async addSource(values: Partial<SourceValues>): Promise<void> {
+    setTimePaused(isPaused: boolean): Promise<void> {
+      return page.evaluate((value) => window.simulator.setTimePaused(value), isPaused);
+    },
+
+    /** Saves `PLANT_SOURCE` with `values`, without the editor. */
+    async addSource(values: Partial<SourceValues> = {}): Promise<void> {
       await page.evaluate(
         (source) => window.simulator.appProcess.getServices().sources.saveSource(null, source),
-        { ...DEFAULT_SOURCE_VALUES, ...values },
+        { ...PLANT_SOURCE, ...values },
       );
     },
   };

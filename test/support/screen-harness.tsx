@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 import { AlarmRoot } from '@/app/alarm-root';
 import { MainRoot } from '@/app/main-root';
 import { HOLD_DURATION_MS } from '@/config/limits';
-import { DEFAULT_SOURCE_VALUES } from '@/config/source-defaults';
 import { createFakeClock } from '@/dev/fakes/fake-clock';
 import { createFakePhone, type FakePhone } from '@/dev/fakes/fake-phone';
 import type { PhoneConditionChanges } from '@/dev/fakes/phone-state';
@@ -14,11 +13,12 @@ import { createAppProcess } from '@/dev/runtime/app-process';
 import type { Services } from '@/types/services';
 import type { SourceValues } from '@/types/source';
 
+import { PLANT_SOURCE, SOURCE_NUMBER } from './plant-source';
 import { createSqlJsDriver } from './sql-js-driver';
 
 /** 03:12 local time. */
 export const START_TIME = new Date(2027, 0, 11, 3, 12).getTime();
-export const SOURCE_NUMBER = '+46701234567';
+export { SOURCE_NUMBER };
 
 /** Covers the frames in which a list lays out and a sheet mounts. */
 const SETTLE_FRAME_COUNT = 3;
@@ -138,17 +138,8 @@ export async function renderApp({
     setConditions: (changes: PhoneConditionChanges) =>
       runAction(() => phone.setConditions(changes)),
 
-    /** Saves the source "Plant" with `SOURCE_NUMBER` and a duration of 30 s. */
     addSource: (values: Partial<SourceValues> = {}) =>
-      runAction(() =>
-        services.sources.saveSource(null, {
-          ...DEFAULT_SOURCE_VALUES,
-          label: 'Plant',
-          phoneNumber: SOURCE_NUMBER,
-          durationSec: 30,
-          ...values,
-        }),
-      ),
+      runAction(() => services.sources.saveSource(null, { ...PLANT_SOURCE, ...values })),
   };
 }
 

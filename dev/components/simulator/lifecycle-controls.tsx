@@ -2,6 +2,7 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import { useStore } from 'zustand';
 
 import { useSimulator } from '../simulator-context';
+import { SwitchControl } from './switch-control';
 
 const SKIP_DURATIONS_MS = {
   '30 s': millisecondsInMinute / 2,
@@ -13,15 +14,18 @@ const SKIP_DURATIONS_MS = {
 };
 
 export function TimeControls() {
-  const { skipTime } = useSimulator();
+  const { skipTime, setTimePaused } = useSimulator();
   return (
-    <div className="button-row">
-      {Object.entries(SKIP_DURATIONS_MS).map(([label, durationMs]) => (
-        <button key={label} className="button" onClick={() => void skipTime(durationMs)}>
-          +{label}
-        </button>
-      ))}
-    </div>
+    <>
+      <SwitchControl label="Paused" onChange={setTimePaused} />
+      <div className="button-row">
+        {Object.entries(SKIP_DURATIONS_MS).map(([label, durationMs]) => (
+          <button key={label} className="button" onClick={() => void skipTime(durationMs)}>
+            +{label}
+          </button>
+        ))}
+      </div>
+    </>
   );
 }
 

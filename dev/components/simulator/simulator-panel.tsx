@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { isLargeFontOn, setLargeFontOn } from '../../browser/large-font';
 import { ConditionControl } from './condition-control';
 import {
   type Condition,
@@ -12,6 +13,7 @@ import {
 import { DataControls, ProcessControls, TimeControls } from './lifecycle-controls';
 import { SentSmsList, SoundStatus } from './phone-output';
 import { SmsForm } from './sms-form';
+import { SwitchControl } from './switch-control';
 
 interface CardProps {
   title: string;
@@ -51,13 +53,15 @@ export function SimulatorPanel({ isOpen, onClose }: { isOpen: boolean; onClose()
         <Card title="Phone" conditions={PHONE_CONDITIONS}>
           <ProcessControls />
         </Card>
-        <Card title="Skip time">
+        <Card title="Time">
           <TimeControls />
         </Card>
         <Card title="Permissions" conditions={PERMISSION_CONDITIONS} />
         <Card title="Faults" conditions={FAULT_CONDITIONS} />
         <Card title="System settings" conditions={READINESS_CONDITIONS} />
-        <Card title="Device" conditions={DEVICE_CONDITIONS} />
+        <Card title="Device" conditions={DEVICE_CONDITIONS}>
+          <SwitchControl label="200% font size" isOn={isLargeFontOn()} onChange={setLargeFontOn} />
+        </Card>
         <Card title="Data">
           <DataControls />
         </Card>
