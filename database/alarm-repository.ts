@@ -11,9 +11,21 @@ const { sequence, ...columns } = getTableColumns(alarms);
 export const ALARM_COLUMNS = columns;
 
 const FIELD_NAMES = Object.keys(ALARM_COLUMNS);
-const PLACEHOLDERS = Object.fromEntries(
-  FIELD_NAMES.map((name) => [name, sql.placeholder(name)]),
-) as Record<keyof Alarm, Placeholder>;
+const INSERT_VALUES = {
+  ...(Object.fromEntries(FIELD_NAMES.map((name) => [name, sql.placeholder(name)])) as Record<
+    keyof Alarm,
+    Placeholder
+  >),
+  // Always null in a new alarm. Each bound parameter adds to the time before the sound.
+  stoppedAt: undefined,
+  ackAt: undefined,
+  ackFrom: undefined,
+  replyBody: undefined,
+  replyStartedAt: undefined,
+  replyFinishedAt: undefined,
+  replyError: undefined,
+  nextRepeatAt: undefined,
+};
 const UPSERT_ASSIGNMENTS = Object.fromEntries(
   FIELD_NAMES.map((name) => [name, sql.raw(`excluded.${toSnakeCase(name)}`)]),
 );
@@ -21,12 +33,7 @@ const UPSERT_ASSIGNMENTS = Object.fromEntries(
 /** Reads and writes individual alarms. */
 export function createAlarmRepository(orm: SqliteRemoteDatabase) {
   // Built once, because building the statement costs several times more than running it.
-  const insertStatement = orm
-    .insert(alarms)
-    .values(PLACEHOLDERS)
-    .onConflictDoNothing()
-    .returning({ sequence })
-    .prepare();
+  const insertStatement = orm.insert(alarms).values(INSERT_VALUES).prepare();
   const findStatement = orm
     .select(ALARM_COLUMNS)
     .from(alarms)
@@ -34,10 +41,9 @@ export function createAlarmRepository(orm: SqliteRemoteDatabase) {
     .prepare();
 
   return {
-    /** Returns false, and changes nothing, when `alarm.id` already exists. */
-    async insertAlarm(alarm: Alarm): Promise<boolean> {
-      const rows = await insertStatement.values({ ...alarm });
-      return rows.length > 0;
+    /** Inserts a new, sounding alarm. Rejects when `alarm.id` already exists. */
+    async insertAlarm(alarm: Alarm): Promise<void> {
+      await insertStatement.run({ ...alarm });
     },
 
     async upsertAlarms(rows: Alarm[]): Promise<void> {

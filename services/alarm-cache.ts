@@ -75,10 +75,11 @@ export function createAlarmCache(database: Database, logger: Logger) {
     async addAlarm(alarm: Alarm): Promise<void> {
       if (getCachedAlarm(alarm.id)) return;
       try {
-        if (!(await database.alarms.insertAlarm(alarm))) return;
+        await database.alarms.insertAlarm(alarm);
       } catch (error) {
+        const isReplay = await database.alarms.findAlarm(alarm.id).then(Boolean, () => false);
+        if (isReplay) return;
         logger.logError('insertAlarm', error);
-        if (await database.alarms.findAlarm(alarm.id).catch(() => null)) return;
         dirtyAlarms.set(alarm.id, alarm);
       }
       cacheAlarm(alarm);

@@ -58,11 +58,13 @@ export function createLifecycle(
       await emitPendingSms();
       recoverState(context, activeAlarms, pendingSmsIds);
     });
-    store.setState({ status: 'ready', settings });
+    store.setState({ settings });
     device.ringer.onChange(events.requestUpdate);
     device.systemSettings.onChange(events.requestUpdate);
 
     await processDueDeadlines();
+    // Only now does an empty `soundingAlarms` mean that the alarm screen may close.
+    store.setState({ status: 'ready' });
     await events.runEvent(() => rewriteSenderFilter(context));
     tasks.spawnTask('deleteUnusedFiles', deleteUnusedFiles);
   }

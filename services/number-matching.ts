@@ -3,7 +3,8 @@ import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/
 import { isInternational, isNumberKey } from './sender-key';
 
 const COMPARED_DIGIT_COUNT = 9;
-const MIN_SUFFIX_LENGTH = 3;
+const MAX_CALLING_CODE_LENGTH = 3;
+export const MIN_SUFFIX_LENGTH = 3;
 const MAX_SUFFIX_LENGTH = 6;
 
 /** Some networks omit the "+", so bare digits count as international if valid as such. */
@@ -24,28 +25,33 @@ function isDialledForm(number: string, dialledNumber: string): boolean {
   return dialled?.number === phoneNumber.number;
 }
 
+function getComparedDigits(number: string): string {
+  return number.replace('+', '').slice(-COMPARED_DIGIT_COUNT);
+}
+
 /** Returns the final digits of `number` that every number matching it also ends with. */
 export function getRequiredSuffix(number: string): string {
-  const nationalNumber = parseInternational(number)?.nationalNumber ?? number.replace(/^[+0]+/, '');
-  const length = Math.min(Math.max(nationalNumber.length, MIN_SUFFIX_LENGTH), MAX_SUFFIX_LENGTH);
+  const digitCount = number.replace(/^[+0]+/, '').length;
+  const isShortCode = !isInternational(number) && digitCount <= MAX_SUFFIX_LENGTH;
+  const nationalDigitCount = isShortCode ? digitCount : digitCount - MAX_CALLING_CODE_LENGTH;
+  const length = Math.min(Math.max(nationalDigitCount, MIN_SUFFIX_LENGTH), MAX_SUFFIX_LENGTH);
   return number.replace('+', '').slice(-length);
 }
 
-/** Both arguments are sender keys; `configuredNumber` is a number key. */
-export function isSameNumber(configuredNumber: string, receivedKey: string): boolean {
-  if (configuredNumber === receivedKey) return true;
-  // Rejects nearly every other source before the slow calls into libphonenumber.
-  if (!receivedKey.endsWith(configuredNumber.slice(-MIN_SUFFIX_LENGTH))) return false;
-  if (!isNumberKey(receivedKey)) return false;
+/** Returns a test for the sender keys that denote `configuredNumber`, which is a number key. */
+export function createNumberTest(configuredNumber: string): (receivedKey: string) => boolean {
+  const requiredSuffix = getRequiredSuffix(configuredNumber);
+  const comparedDigits = getComparedDigits(configuredNumber);
 
-  if (!isInternational(configuredNumber) || !isInternational(receivedKey)) {
-    const configuredDigits = configuredNumber.replace('+', '').slice(-COMPARED_DIGIT_COUNT);
-    const receivedDigits = receivedKey.replace('+', '').slice(-COMPARED_DIGIT_COUNT);
-    if (configuredDigits === receivedDigits) return true;
-  }
-  // The native sender filter tests only this suffix, so no match may lack it.
-  if (!receivedKey.endsWith(getRequiredSuffix(configuredNumber))) return false;
-  return (
-    isDialledForm(configuredNumber, receivedKey) || isDialledForm(receivedKey, configuredNumber)
-  );
+  return (receivedKey) => {
+    // The native filter tests only this suffix, so no match may lack it.
+    if (!receivedKey.endsWith(requiredSuffix) || !isNumberKey(receivedKey)) return false;
+    if (configuredNumber === receivedKey) return true;
+    const lacksCountryCode = !isInternational(configuredNumber) || !isInternational(receivedKey);
+    if (lacksCountryCode && getComparedDigits(receivedKey) === comparedDigits) return true;
+    if (isInternational(receivedKey)) return isDialledForm(receivedKey, configuredNumber);
+    return (
+      isDialledForm(configuredNumber, receivedKey) || isDialledForm(receivedKey, configuredNumber)
+    );
+  };
 }

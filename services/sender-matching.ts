@@ -1,10 +1,20 @@
 import type { Source } from '@/types/source';
 
-import { isSameNumber } from './number-matching';
+import { createNumberTest, MIN_SUFFIX_LENGTH } from './number-matching';
 import { getSenderKey, getSenders, isNumberKey } from './sender-key';
 import { isWildcardMatch, parseWildcard, WILDCARD } from './wildcard-matching';
 
 type SenderTest = (receivedKey: string) => boolean;
+
+interface Candidate {
+  sourceId: string;
+  isMatch: SenderTest;
+}
+
+/** Two keys that match without a wildcard have the same result. */
+function getIndexSuffix(senderKey: string): string {
+  return senderKey.slice(-MIN_SUFFIX_LENGTH);
+}
 
 function createSenderTest(configuredSender: string): SenderTest {
   if (configuredSender.includes(WILDCARD)) {
@@ -12,7 +22,7 @@ function createSenderTest(configuredSender: string): SenderTest {
     return (receivedKey) => isWildcardMatch(wildcard, receivedKey);
   }
   const configuredKey = getSenderKey(configuredSender);
-  if (isNumberKey(configuredKey)) return (receivedKey) => isSameNumber(configuredKey, receivedKey);
+  if (isNumberKey(configuredKey)) return createNumberTest(configuredKey);
   return (receivedKey) => receivedKey !== '' && receivedKey === configuredKey;
 }
 
@@ -26,19 +36,29 @@ export function isSenderMatch(configuredSender: string, receivedSender: string):
  * An exact sender wins over a wildcard; otherwise the most recently updated source wins.
  */
 export function createSourceMatcher(sources: Source[]): (receivedSender: string) => string | null {
-  const candidates = sources
-    .filter((source) => source.enabled)
-    .flatMap((source) =>
-      getSenders(source).map((sender) => ({
-        source,
-        wildcardRank: sender.includes(WILDCARD) ? 1 : 0,
-        isMatch: createSenderTest(sender),
-      })),
-    )
-    .sort((a, b) => a.wildcardRank - b.wildcardRank || b.source.updatedAt - a.source.updatedAt);
+  const exactCandidatesBySuffix = new Map<string, Candidate[]>();
+  const wildcardCandidates: Candidate[] = [];
+
+  const enabledSources = sources.filter((source) => source.enabled);
+  for (const source of enabledSources.sort((a, b) => b.updatedAt - a.updatedAt)) {
+    for (const sender of getSenders(source)) {
+      const candidate = { sourceId: source.id, isMatch: createSenderTest(sender) };
+      if (sender.includes(WILDCARD)) {
+        wildcardCandidates.push(candidate);
+      } else {
+        const suffix = getIndexSuffix(getSenderKey(sender));
+        exactCandidatesBySuffix.set(suffix, [
+          ...(exactCandidatesBySuffix.get(suffix) ?? []),
+          candidate,
+        ]);
+      }
+    }
+  }
 
   return (receivedSender) => {
     const receivedKey = getSenderKey(receivedSender);
-    return candidates.find(({ isMatch }) => isMatch(receivedKey))?.source.id ?? null;
+    const exactCandidates = exactCandidatesBySuffix.get(getIndexSuffix(receivedKey)) ?? [];
+    const candidates = [...exactCandidates, ...wildcardCandidates];
+    return candidates.find(({ isMatch }) => isMatch(receivedKey))?.sourceId ?? null;
   };
 }

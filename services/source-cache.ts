@@ -9,16 +9,18 @@ export type SourceCache = ReturnType<typeof createSourceCache>;
 /** Holds every source in memory, so that matching an SMS needs no query. */
 export function createSourceCache(database: Database, logger: Logger) {
   const dirtySourceIds = new Set<string>();
-  let sources: Source[] = [];
-  let matchSourceId = createSourceMatcher(sources);
+  let sourcesById = new Map<string | null, Source>();
+  let sources: Source[] | null = null;
+  let matchSourceId = createSourceMatcher([]);
 
   function setSources(nextSources: Source[]): void {
+    sourcesById = new Map(nextSources.map((source) => [source.id, source]));
     sources = nextSources;
-    matchSourceId = createSourceMatcher(sources);
+    matchSourceId = createSourceMatcher(nextSources);
   }
 
   function getSource(sourceId: string | null): Source | undefined {
-    return sources.find((source) => source.id === sourceId);
+    return sourcesById.get(sourceId);
   }
 
   return {
@@ -29,7 +31,9 @@ export function createSourceCache(database: Database, logger: Logger) {
       setSources(await database.sources.findSources());
     },
 
+    /** Oldest first. The array keeps its identity until a source changes. */
     getSources(): Source[] {
+      sources ??= [...sourcesById.values()];
       return sources;
     },
 
@@ -39,8 +43,8 @@ export function createSourceCache(database: Database, logger: Logger) {
 
     /** Applies in memory; `flush` writes the change. */
     updateHeartbeat(source: Source, heartbeatDueAt: number | null, lastSmsAt = source.lastSmsAt) {
-      const updatedSource = { ...source, heartbeatDueAt, lastSmsAt };
-      sources = sources.map((other) => (other.id === source.id ? updatedSource : other));
+      sourcesById.set(source.id, { ...source, heartbeatDueAt, lastSmsAt });
+      sources = null;
       dirtySourceIds.add(source.id);
     },
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BUNDLED_SOUND_IDS } from '@/config/sounds';
 import { DEFAULT_SOURCE_VALUES } from '@/config/source-defaults';

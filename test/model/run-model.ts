@@ -1,6 +1,6 @@
 /** Runs the model-based test outside Jest. Arguments: sequence count, seed. */
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { modelProperty } from './model-property';
 
