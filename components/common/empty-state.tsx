@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/button';
 import type { IconGlyph } from '@/components/ui/icon';
@@ -18,7 +19,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   const { height } = useWindowDimensions();
   return (
-    <View style={styles.container}>
+    <Animated.View entering={FadeIn} style={styles.container}>
       <RingIcon icon={icon} size={Math.min(MAX_ICON_SIZE, height / 5)} />
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
@@ -27,7 +28,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
         {message}
       </Text>
       {action && <Button {...action} style={styles.action} />}
-    </View>
+    </Animated.View>
   );
 }
 

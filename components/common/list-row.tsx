@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { RowContent, type RowContentProps, rowStyles } from './row-content';
 
 /** `trailing` wraps to a second line below this content width, at a font scale of 1. */
-const MIN_CONTENT_WIDTH = 160;
+const MIN_CONTENT_WIDTH = 188;
 
 interface ListRowProps extends RowContentProps {
   onPress?(): void;

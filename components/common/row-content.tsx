@@ -28,7 +28,12 @@ export function RowContent({ title, icon, subtitle, value, titleColor }: RowCont
           ) : null}
         </View>
         {value ? (
-          <Text variant="small" color="secondaryText" numberOfLines={2} style={styles.value}>
+          <Text
+            variant="smallSemiBold"
+            color="secondaryText"
+            numberOfLines={2}
+            style={styles.value}
+          >
             {value}
           </Text>
         ) : null}

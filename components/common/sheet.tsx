@@ -4,6 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import {
   type PropsWithChildren,
   useContext,
@@ -29,11 +30,13 @@ export interface SheetProps extends PropsWithChildren {
 }
 
 /** `children` render in a portal at the root, so they cannot read a screen's own contexts. */
-export function Sheet({ isOpen, ...props }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  // A notification can open another screen, which the portal would cover.
+  const isOpen = useIsFocused() && props.isOpen;
   // Each opening mounts a new modal, which stays mounted for its closing animation.
   const [opening, setOpening] = useState({ isOpen: false, count: 0 });
   if (isOpen !== opening.isOpen) setOpening({ isOpen, count: opening.count + Number(isOpen) });
-  return opening.count > 0 ? <SheetModal key={opening.count} isOpen={isOpen} {...props} /> : null;
+  return opening.count > 0 ? <SheetModal key={opening.count} {...props} isOpen={isOpen} /> : null;
 }
 
 function SheetModal({ isOpen, title, onClose, children }: SheetProps) {

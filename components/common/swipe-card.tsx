@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -15,10 +15,12 @@ const ACTION_NAME = 'swipeAction';
 interface SwipeCardProps extends CardProps {
   /** Revealed by a swipe to the left, and offered as a TalkBack action. */
   action: { label: string; icon: IconGlyph; isDestructive?: boolean; onPress(): void };
+  /** A control drawn over the card, outside the card's own target. */
+  overlay?: ReactNode;
 }
 
 /** In a recycling list, set `key` to the item's ID, or an open action moves to another item. */
-export function SwipeCard({ action, ...props }: SwipeCardProps) {
+export function SwipeCard({ action, overlay, ...props }: SwipeCardProps) {
   const { colors } = useTheme();
   const playHaptic = useHaptics();
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -67,6 +69,7 @@ export function SwipeCard({ action, ...props }: SwipeCardProps) {
           if (event.nativeEvent.actionName === ACTION_NAME) runAction();
         }}
       />
+      {overlay}
     </Swipeable>
   );
 }

@@ -23,7 +23,7 @@ const MIN_REGULAR_HEIGHT = 640;
 interface AlarmViewProps {
   alarm: Alarm;
   stack: AlarmStack;
-  /** Shown above the countdown. */
+  /** Shown below the body. */
   notice: ReactNode;
   onHoldChange(isHolding: boolean): void;
   onAcknowledge(): void;
@@ -60,7 +60,7 @@ export function AlarmView({
             contentContainerStyle={[styles.scrollContent, !isCompact && styles.regularContent]}
           >
             <View>
-              <AlarmText role="heading" variant="heading" style={!isCompact && styles.label}>
+              <AlarmText role="heading" variant="bodyBold" style={!isCompact && styles.label}>
                 {alarm.sourceLabel}
               </AlarmText>
               <AlarmText variant="bodySemiBold" color="secondaryText">
@@ -71,9 +71,9 @@ export function AlarmView({
               {getDisplayedBody(alarm, t)}
             </AlarmText>
           </ScrollView>
+          {notice}
         </View>
         <View style={[styles.controls, isLandscape && styles.landscapeControls]}>
-          {notice}
           <Countdown alarm={alarm} isSounding={stack.index >= 0} />
           <View style={styles.actions}>
             <HoldButton
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   scrollContent: { gap: 12, paddingHorizontal: 24, paddingVertical: 8 },
   regularContent: { gap: 28, paddingTop: 20 },
   label: { fontSize: 24, lineHeight: 31 },
-  controls: { justifyContent: 'flex-end', gap: 10, paddingHorizontal: 24, paddingVertical: 8 },
-  landscapeControls: { width: '44%', paddingLeft: 8 },
-  actions: { gap: 6, marginTop: 10 },
+  controls: { justifyContent: 'flex-end', gap: 20, paddingHorizontal: 24, paddingVertical: 8 },
+  landscapeControls: { width: '46%', gap: 10, paddingLeft: 0 },
+  actions: { gap: 6 },
 });

@@ -6,7 +6,7 @@ import { ALARM_COLORS, RADII } from '@/config/theme';
 import { useAlarm } from '@/hooks/use-alarm';
 import { useTimeout } from '@/hooks/use-timeout';
 import type { Alarm } from '@/types/alarm';
-import { isAlarmOpen, isReplyInFlight } from '@/utils/alarm-status';
+import { isAlarmOpen } from '@/utils/alarm-status';
 import { getDisplayStatus } from '@/utils/alarm-text';
 
 import { getAlarmResult } from './alarm-result';
@@ -17,12 +17,12 @@ interface ResultNoticeProps {
   onExpire(): void;
 }
 
-/** The result of the latest acknowledgement, shown while the next alarm is on screen. */
+/** Confirms an acknowledgement beside the next alarm. A later failure posts a notification. */
 export function ResultNotice({ acknowledgedAlarm, onExpire }: ResultNoticeProps) {
   const { t } = useTranslation();
   const alarm = useAlarm(acknowledgedAlarm.id).data ?? acknowledgedAlarm;
   const { icon: ResultIcon, backgroundColor } = getAlarmResult(alarm, t);
-  useTimeout(onExpire, isReplyInFlight(alarm) ? null : RESULT_DURATION_MS);
+  useTimeout(onExpire, RESULT_DURATION_MS);
 
   return (
     <View accessible aria-live="polite" style={[styles.notice, { backgroundColor }]}>
@@ -46,6 +46,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
+    marginHorizontal: 24,
+    marginVertical: 4,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: RADII.banner,
