@@ -15,6 +15,23 @@ export function setLargeFontOn(isOn: boolean): void {
   location.reload();
 }
 
+interface Fiber {
+  type: unknown;
+  return: Fiber | null;
+  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+}
+
+/** react-native-web drops `maxFontSizeMultiplier`, so it is read from the element's React tree. */
+function getMaxScale(element: HTMLElement): number {
+  const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
+  const textFiber = (fiberEntry?.[1] as Fiber | undefined)?.return;
+  for (let fiber = textFiber; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+    const maxScale = fiber.memoizedProps?.maxFontSizeMultiplier;
+    if (maxScale) return maxScale;
+  }
+  return FONT_SCALE;
+}
+
 function scaleNewText(): void {
   // Every size is read before any is written, because nested text inherits its size.
   const measurements = [...document.querySelectorAll<HTMLElement>(UNSCALED_TEXT)].map((element) => {
@@ -22,17 +39,14 @@ function scaleNewText(): void {
     return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
   });
   for (const { element, fontSize, lineHeight } of measurements) {
-    const scale = Math.min(FONT_SCALE, 1 + MAX_GROWTH_PX / fontSize);
+    const scale = Math.min(getMaxScale(element), 1 + MAX_GROWTH_PX / fontSize);
     element.dataset.fontScaled = 'true';
     element.style.fontSize = `${fontSize * scale}px`;
     if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
   }
 }
 
-/**
- * Emulates Android's font size setting, which react-native-web does not support. It ignores
- * `maxFontSizeMultiplier`, so capped text is larger than on a phone.
- */
+/** Emulates Android's font size setting, which react-native-web does not support. */
 export function applyFontSize(): void {
   if (!isLargeFontOn()) return;
   const getDimensions = Dimensions.get;

@@ -1,10 +1,10 @@
 import { Asset } from 'expo-asset';
 
 import { BUNDLED_SOUND_IDS } from '@/config/sounds';
-import { TONE_ASSETS } from '@/config/tone-assets';
 import type { BundledSoundId } from '@/types/sound';
 
 import type { PhoneState, PhoneStore } from '../fakes/phone-state';
+import { TONE_ASSETS } from './tone-assets';
 
 const FALLBACK_SOUND_ID = 'siren';
 /** The tones are mastered for a phone speaker, and are too loud for headphones at full gain. */

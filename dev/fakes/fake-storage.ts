@@ -4,7 +4,7 @@ import type { ExportStorage } from '@/types/system-device';
 import type { FakeContext } from './fake-process';
 import type { PhoneStore } from './phone-state';
 
-const WRITE_STATEMENT = /^\s*(insert|update|delete|replace|create|alter|drop)\b/i;
+const WRITE_STATEMENT = /^\s*(insert|update|delete|replace)\b/i;
 
 export function assertStorageAvailable(store: PhoneStore): void {
   if (store.getState().isStorageFull) throw new Error('database or disk is full');

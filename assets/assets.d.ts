@@ -1,5 +1,0 @@
-declare module '*.wav' {
-  /** Metro asset ID. */
-  const asset: number;
-  export default asset;
-}
