@@ -10,7 +10,9 @@ const HAPTIC_TYPES = {
   confirmation: AndroidHaptics.Long_Press,
 };
 
-export function useHaptics(): (type: keyof typeof HAPTIC_TYPES) => void {
+export type HapticType = keyof typeof HAPTIC_TYPES;
+
+export function useHaptics(): (type: HapticType) => void {
   const { logger } = useRuntime().device;
   return useCallback(
     (type) => {

@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { MAX_CONTROL_FONT_SCALE } from '@/config/alarm-screen';
 import { RADII } from '@/config/theme';
-import { useHaptics } from '@/hooks/use-haptics';
 import { useOpenAlarmCount } from '@/hooks/use-open-alarm-count';
 import { useTheme } from '@/hooks/use-theme';
 import type { TabParamList } from '@/types/navigation';
@@ -26,7 +25,6 @@ const TAB_ICONS: Record<keyof TabParamList, IconGlyph> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
-  const playHaptic = useHaptics();
   const openAlarmCount = useOpenAlarmCount();
 
   return (
@@ -47,7 +45,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             isSelected={index === state.index}
             badgeCount={name === 'Alarms' ? openAlarmCount : 0}
             onPress={() => {
-              playHaptic('selection');
               navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
               navigation.navigate(name);
             }}
@@ -80,6 +77,7 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
       accessibilityHint={
         badgeCount > 0 ? t('common.openAlarmCount', { count: badgeCount, value: badge }) : undefined
       }
+      haptic="selection"
       onPress={onPress}
       style={styles.tab}
     >

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, ROW_ICON_SIZE } from '@/config/theme';
-import { useHaptics } from '@/hooks/use-haptics';
 import { useTheme } from '@/hooks/use-theme';
 
 import { RowContent, type RowContentProps, rowStyles } from './row-content';
@@ -17,16 +16,13 @@ interface RadioRowProps extends Pick<RowContentProps, 'title' | 'subtitle'> {
 
 export function RadioRow({ isSelected, onPress, trailing, ...content }: RadioRowProps) {
   const { colors } = useTheme();
-  const playHaptic = useHaptics();
   return (
     <View style={styles.container}>
       <Touchable
         role="radio"
         aria-checked={isSelected}
-        onPress={() => {
-          playHaptic('selection');
-          onPress();
-        }}
+        haptic="selection"
+        onPress={onPress}
         style={[rowStyles.row, styles.content]}
       >
         <View

@@ -1,7 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { type ColorName, RADII } from '@/config/theme';
-import { useHaptics } from '@/hooks/use-haptics';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconGlyph } from './icon';
@@ -29,11 +28,9 @@ export function Button({
   isCompact = false,
   isLoading = false,
   disabled,
-  onPress,
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
-  const playHaptic = useHaptics();
   const contentColor = variant === 'fill' ? 'onPrimary' : color;
 
   return (
@@ -42,10 +39,7 @@ export function Button({
       aria-busy={isLoading}
       {...props}
       disabled={disabled || isLoading}
-      onPress={() => {
-        playHaptic('press');
-        onPress();
-      }}
+      haptic="press"
     >
       <View
         style={[

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '@/config/theme';
-import { useHaptics } from '@/hooks/use-haptics';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Text } from './text';
@@ -16,16 +15,8 @@ interface ChipProps {
 /** One option of a single choice. The parent supplies `role="radiogroup"`. */
 export function Chip({ label, isSelected, onPress }: ChipProps) {
   const { colors } = useTheme();
-  const playHaptic = useHaptics();
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={() => {
-        playHaptic('selection');
-        onPress();
-      }}
-    >
+    <Touchable role="radio" aria-checked={isSelected} haptic="selection" onPress={onPress}>
       <View
         style={[
           styles.chip,

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { RADII } from '@/config/theme';
-import { useHaptics } from '@/hooks/use-haptics';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Touchable, type TouchableProps } from './touchable';
@@ -29,7 +28,6 @@ export function Switch({
   ...props
 }: PropsWithChildren<SwitchProps>) {
   const { colors } = useTheme();
-  const playHaptic = useHaptics();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: 150 }) }],
   }));
@@ -40,10 +38,8 @@ export function Switch({
       role="switch"
       aria-label={label}
       aria-checked={value}
-      onPress={() => {
-        playHaptic('selection');
-        onValueChange(!value);
-      }}
+      haptic="selection"
+      onPress={() => onValueChange(!value)}
     >
       {children}
       <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.control }]}>

@@ -7,20 +7,26 @@ import {
 } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '@/config/theme';
+import { type HapticType, useHaptics } from '@/hooks/use-haptics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
+  haptic?: HapticType;
   onPress(): void;
 }
 
 /** Base of every control: button role, minimum target size and pressed feedback. */
-export function Touchable({ style, disabled, onPress, ...props }: TouchableProps) {
+export function Touchable({ style, disabled, haptic, onPress, ...props }: TouchableProps) {
+  const playHaptic = useHaptics();
   return (
     <Pressable
       role="button"
       {...props}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        if (haptic) playHaptic(haptic);
+        onPress();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,
