@@ -7,6 +7,7 @@ import { SwipeCard } from '@/components/common/swipe-card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
+import { MIN_TARGET_SIZE } from '@/config/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useRuntime } from '@/providers/runtime-context';
 import type { Source } from '@/types/source';
@@ -46,6 +47,14 @@ export const SourceCard = memo(function SourceCard({ source, onEdit, onDelete }:
         onPress: () => onDelete(source),
       }}
       onPress={() => onEdit(source.id)}
+      overlay={
+        <Switch
+          label={t('sources.list.enabledSwitch', { label: source.label })}
+          value={source.enabled}
+          onValueChange={setEnabled.run}
+          style={styles.toggle}
+        />
+      }
       style={styles.card}
     >
       <View style={styles.header}>
@@ -61,11 +70,6 @@ export const SourceCard = memo(function SourceCard({ source, onEdit, onDelete }:
             {isNumber ? formatSender(source.normalizedNumber) : source.phoneNumber}
           </Text>
         </View>
-        <Switch
-          label={t('sources.list.enabledSwitch', { label: source.label })}
-          value={source.enabled}
-          onValueChange={setEnabled.run}
-        />
       </View>
       <SourceTags source={source} />
     </SwipeCard>
@@ -74,6 +78,13 @@ export const SourceCard = memo(function SourceCard({ source, onEdit, onDelete }:
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingTop: 12 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: MIN_TARGET_SIZE,
+    paddingRight: MIN_TARGET_SIZE + 8,
+  },
+  toggle: { position: 'absolute', top: 13, right: 16 },
   titles: { flex: 1 },
 });
