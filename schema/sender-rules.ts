@@ -8,9 +8,8 @@ import { MIN_PATTERN_CHARACTERS } from '@/config/source-limits';
 import type { Source } from '@/types/source';
 import type { ValidationErrorKey } from '@/types/validation';
 import { isWordCharacter } from '@/utils/phrase';
-import { normalizeSender, parseNumber } from '@/utils/sender';
+import { normalizeSender, parseNumber, WILDCARD } from '@/utils/sender';
 
-const WILDCARD = '*';
 const LETTER = /\p{L}/u;
 const SENDER_ID_PUNCTUATION = ' -_.&+\'!?:,/#@()%=$"';
 /** From this digit count, "O", "I" and "l" among digits are typing errors and not an ID. */

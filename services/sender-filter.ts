@@ -5,15 +5,11 @@
 
 import type { SenderFilterEntry } from '@/types/alarm-device';
 import type { Source } from '@/types/source';
+import { WILDCARD } from '@/utils/sender';
 
 import { getRequiredSuffix } from './number-matching';
 import { getSenderKey, getSenders, isInternational, isNumberKey } from './sender-key';
-import {
-  hasUnambiguousPrefix,
-  parseWildcard,
-  removeCallingCode,
-  WILDCARD,
-} from './wildcard-matching';
+import { hasUnambiguousPrefix, parseWildcard, removeCallingCode } from './wildcard-matching';
 
 const ANY_TEXT = '[\\s\\S]*';
 const TEXT_SEPARATOR = '[^a-z0-9]*';

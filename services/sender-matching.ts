@@ -1,8 +1,9 @@
 import type { Source } from '@/types/source';
+import { WILDCARD } from '@/utils/sender';
 
 import { createNumberTest, MIN_SUFFIX_LENGTH } from './number-matching';
 import { getSenderKey, getSenders, isNumberKey } from './sender-key';
-import { isWildcardMatch, parseWildcard, WILDCARD } from './wildcard-matching';
+import { isWildcardMatch, parseWildcard } from './wildcard-matching';
 
 type SenderTest = (receivedKey: string) => boolean;
 

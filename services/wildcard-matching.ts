@@ -1,10 +1,8 @@
 import { getCountries, getCountryCallingCode, parseDigits } from 'libphonenumber-js/min';
 
-import { cleanSender, parseNumber } from '@/utils/sender';
+import { cleanSender, parseNumber, WILDCARD } from '@/utils/sender';
 
 import { isInternational, isNumberKey } from './sender-key';
-
-export const WILDCARD = '*';
 
 /** A shorter prefix, as in "38*", means a short code: it must not match the country code +380. */
 const MIN_UNAMBIGUOUS_PREFIX_DIGITS = 4;
@@ -30,7 +28,7 @@ export function hasUnambiguousPrefix(numberGlob: string): boolean {
 }
 
 export function parseWildcard(pattern: string): Wildcard {
-  const textGlob = cleanSender(pattern).toLowerCase();
+  const textGlob = cleanSender(pattern).toLowerCase().replace(/\*+/g, WILDCARD);
   const [prefix = '', ...segments] = textGlob.split(WILDCARD);
   if (parseNumber([prefix, ...segments].join('')) === null) return { textGlob, numberGlob: null };
   const numberPrefix = (parseNumber(prefix) ?? '').replace(/^00/, '+');

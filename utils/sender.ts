@@ -1,5 +1,8 @@
 import { parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
+/** Matches any run of characters in a sender pattern. */
+export const WILDCARD = '*';
+
 /** Zero-width characters and direction marks, which arrive with pasted text. */
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;

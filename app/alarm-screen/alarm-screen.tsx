@@ -14,7 +14,6 @@ import { RESULT_DURATION_MS } from '@/config/limits';
 import { ALARM_COLORS } from '@/config/theme';
 import { useAlarm } from '@/hooks/use-alarm';
 import { useAlarmStack } from '@/hooks/use-alarm-stack';
-import { useIsStartupFinished } from '@/hooks/use-is-startup-finished';
 import { useServiceState } from '@/hooks/use-service-state';
 import { useTimeout } from '@/hooks/use-timeout';
 import { useRuntime } from '@/providers/runtime-context';
@@ -26,7 +25,6 @@ export function AlarmScreen({ onClose }: { onClose(): void }) {
   const { services, device } = useRuntime();
   const { showBoundary } = useErrorBoundary();
   const status = useServiceState((state) => state.status);
-  const isStartupFinished = useIsStartupFinished();
   const [isHolding, setIsHolding] = useState(false);
   const [acknowledgedAlarm, setAcknowledgedAlarm] = useState<Alarm | null>(null);
   const stack = useAlarmStack(isHolding);
@@ -40,7 +38,7 @@ export function AlarmScreen({ onClose }: { onClose(): void }) {
 
   function getCloseDelay(): number | null {
     if (hasSoundingAlarms || isHolding) return null;
-    if (alarm === undefined) return isStartupFinished ? 0 : null;
+    if (alarm === undefined) return status === 'ready' ? 0 : null;
     if (!isAcknowledged) return TIMED_OUT_DISPLAY_MS;
     return isReplyInFlight(alarm) ? null : RESULT_DURATION_MS;
   }

@@ -3,6 +3,8 @@ import type { SqlDriver } from '@/types/sql-driver';
 
 export type CallInterceptor = (name: string, call: () => Promise<unknown>) => Promise<unknown>;
 
+type Adapter = Record<string, (...args: unknown[]) => Promise<unknown>>;
+
 /** The asynchronous device methods that the services call. */
 const INTERCEPTED_METHODS = {
   alarmPlayer: ['play', 'stop'],
@@ -19,11 +21,11 @@ const INTERCEPTED_METHODS = {
 /** Routes each call through `intercept` under a name such as "alarmPlayer.play". */
 export function interceptDevice(device: Device, intercept: CallInterceptor): Device {
   const adapters = Object.entries(INTERCEPTED_METHODS).map(([adapterName, methodNames]) => {
-    const adapter = device[adapterName];
+    const adapter = device[adapterName as keyof Device] as unknown as Adapter;
     const methods = methodNames.map((methodName) => [
       methodName,
       (...args: unknown[]) =>
-        intercept(`${adapterName}.${methodName}`, () => adapter[methodName](...args)),
+        intercept(`${adapterName}.${methodName}`, () => adapter[methodName]!(...args)),
     ]);
     return [adapterName, { ...adapter, ...Object.fromEntries(methods) }];
   });
