@@ -12,7 +12,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 module.exports = {
-  preset: 'jest-expo',
+  preset: 'jest-expo/android',
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['<rootDir>/test/support/screen-setup.ts'],
   testTimeout: 60_000,

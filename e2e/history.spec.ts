@@ -47,6 +47,7 @@ test('the CSV download holds each text, with formulas escaped', async ({ page, a
 test('the alarm screen is usable after 1,000 texts in a minute', async ({ page, phone, app }) => {
   test.slow();
   await app.openWithSource({ durationSec: 3600 });
+  await page.evaluate(() => window.simulator.appProcess.killApp());
 
   await page.evaluate(
     (sender) => window.simulator.startFlood({ sender, body: 'Fault' }),
@@ -58,5 +59,6 @@ test('the alarm screen is usable after 1,000 texts in a minute', async ({ page, 
   await holdButton(app.holdTarget);
   await expect(phone.alarmScreen.getByText(/^\d+ of 999$/)).toBeVisible();
   await app.dismissAlarmScreen();
+  await page.getByRole('button', { name: 'Rousebell' }).tap();
   await expect(app.getAlarmRows().first()).toContainText('Fault (1000)');
 });
