@@ -9,6 +9,7 @@ const previewUrl = process.env.PREVIEW_URL;
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
+  globalSetup: require.resolve('./e2e/support/build-bundle'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
@@ -31,8 +32,6 @@ export default defineConfig({
         command: `npm run dev -- --port ${PORT}`,
         cwd: __dirname,
         env: { BROWSER: 'none', CI: '1' },
-        // Requesting the bundle makes Metro build it before the first test starts.
-        url: `http://localhost:${PORT}/dev/index.tsx.bundle?platform=web&dev=true`,
-        timeout: 300_000,
+        port: PORT,
       },
 });

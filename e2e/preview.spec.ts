@@ -64,6 +64,20 @@ test.describe('in a wide window', () => {
     await expect(getPanel(page).getByRole('listitem')).toHaveText(`To ${ACK_NUMBER}Freezer 1 warm`);
   });
 
+  test('a mouse drag swipes a row without opening it', async ({ page, phone, app }) => {
+    await phone.openApp('samples');
+    const row = app.getAlarmRows('Not acknowledged');
+
+    await row.hover({ position: { x: 300, y: 40 } });
+    await page.mouse.down();
+    await page.mouse.move((await row.boundingBox())!.x + 150, 300, { steps: 8 });
+    await page.mouse.up();
+    await app.getButton('Acknowledge').click();
+
+    await expect(app.getText('Open · 1')).toBeHidden();
+    await expect(app.getButton('Search alarms')).toBeVisible();
+  });
+
   test('Reset returns to a first run with no data', async ({ page, phone, app }) => {
     await phone.openApp('samples');
 

@@ -3,8 +3,8 @@ import { Asset } from 'expo-asset';
 import { BUNDLED_SOUND_IDS } from '@/config/sounds';
 import type { BundledSoundId } from '@/types/sound';
 
-import type { PhoneState, PhoneStore } from '../fakes/phone-state';
 import { TONE_ASSETS } from './tone-assets';
+import type { PhoneState, PhoneStore } from '../fakes/phone-state';
 
 const FALLBACK_SOUND_ID = 'siren';
 /** The tones are mastered for a phone speaker, and are too loud for headphones at full gain. */

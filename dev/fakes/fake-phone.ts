@@ -43,6 +43,9 @@ export function createFakePhone({ clock, createId = createIdCounter() }: FakePho
   const { alarmPresenter, pressAcknowledgeAction } = createFakeAlarmPresenter(context);
   const { followUpNotifier, pressFollowUpNotification } = createFakeFollowUpNotifier(context);
 
+  const creationTime = clock.getTime();
+  let rebootCount = 0;
+
   const device: Device = {
     alarmPlayer: createFakeAlarmPlayer(context),
     alarmPresenter,
@@ -53,6 +56,8 @@ export function createFakePhone({ clock, createId = createIdCounter() }: FakePho
     createId,
     exportStorage: createFakeExportStorage(context),
     followUpNotifier,
+    // A new fake phone has a new monotonic clock, so it counts as another boot.
+    getBootId: () => `${creationTime}/${rebootCount}`,
     keepAwake: createFakeKeepAwake(context),
     localization: { getLocale: () => store.getState().locale },
     logger: createFakeLogger(context),
@@ -77,6 +82,7 @@ export function createFakePhone({ clock, createId = createIdCounter() }: FakePho
   /** Restarts the phone: the schedule and the notifications are lost, and boot runs the task. */
   function reboot(): void {
     process.kill();
+    rebootCount += 1;
     void device.backgroundRunner.scheduleTask(null);
     store.setState({ followUpNotifications: [] });
     process.runBackgroundTask();

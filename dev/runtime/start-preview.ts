@@ -8,6 +8,7 @@ import { createSimulator, type Simulator } from './simulator';
 import { connectBackGesture } from '../browser/back-gesture';
 import { connectDownloads } from '../browser/downloads';
 import { applyFontSize } from '../browser/large-font';
+import { suppressClickAfterDrag } from '../browser/mouse-drag';
 import { connectSpeaker } from '../browser/speaker';
 import { acquireTabLock } from '../browser/tab-lock';
 
@@ -33,6 +34,7 @@ export function startPreview(): StoreApi<StartupState> {
       loadAsync({ Quicksand_500Medium, Quicksand_600SemiBold, Quicksand_700Bold }),
     ]);
     applyFontSize();
+    suppressClickAfterDrag();
     connectBackGesture();
     connectSpeaker(simulator.phone.store);
     connectDownloads(simulator.phone.store);

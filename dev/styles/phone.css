@@ -37,6 +37,15 @@
   isolation: isolate;
 }
 
+/* A phone's scroll indicators take no width, and a mouse drag must swipe, not select. */
+.window * {
+  scrollbar-width: none;
+}
+
+.window {
+  user-select: none;
+}
+
 /* A covered window keeps its layout and scroll position. */
 .window[hidden] {
   visibility: hidden;

@@ -4,8 +4,8 @@ import { MAX_REPLY_ATTEMPTS } from '@/config/limits';
 import { SAMPLE_SMS } from '@/dev/runtime/sample-data';
 import { ACK_NUMBER } from '@/test/support/plant-source';
 
-import { swipeLeft } from '../support/gestures';
 import type { Scenarios } from './scenario';
+import { holdButton, swipeLeft } from '../support/gestures';
 
 export const ALARM_LIST_SCENARIOS: Scenarios = {
   async 'alarm list'({ phone, app, capture }) {
@@ -32,6 +32,11 @@ export const ALARM_LIST_SCENARIOS: Scenarios = {
     await app.getField('Search alarms').fill('turbine');
     await app.getText('No matching alarms').waitFor();
     await capture('alarms-search-empty');
+    await phone.page.evaluate(() => {
+      window.simulator.appProcess.getServices().history.getAlarmPage = () => new Promise(() => {});
+    });
+    await app.press('Close search');
+    await capture('alarms-loading');
   },
 
   async 'alarm detail'({ phone, app, capture }) {
@@ -79,9 +84,21 @@ export const ALARM_LIST_SCENARIOS: Scenarios = {
     await app.openSourceEditor('Plant');
     await app.press('Delete source');
     await app.confirmSheet('Delete');
-    await app.openTab('Alarms');
+    await app.getText('Source deleted').waitFor();
+    await phone.reloadApp();
     await app.getAlarmRows('Acknowledged with SMS').tap();
     await capture('detail-reply-sent-source-deleted');
+  },
+
+  async 'interrupted reply'({ phone, app, capture }) {
+    await app.openWithSource({ ackNumber: ACK_NUMBER });
+    await phone.setConditions({ smsSendOutcome: 'no_response' });
+    await app.raiseAlarm(SAMPLE_SMS.body);
+    await holdButton(app.holdTarget);
+    await expect.poll(() => phone.getState('attemptedSms')).toHaveLength(1);
+    await phone.reloadApp();
+    await app.getAlarmRows('SMS failed').tap();
+    await capture('detail-reply-interrupted');
   },
 
   async 'storage faults'({ phone, app, capture }) {

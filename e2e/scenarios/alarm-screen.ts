@@ -5,8 +5,8 @@ import { LATE_SUCCESS_DELAY_MS } from '@/dev/fakes/fake-sms-sender';
 import { SAMPLE_SMS } from '@/dev/runtime/sample-data';
 import { ACK_NUMBER, SOURCE_NUMBER } from '@/test/support/plant-source';
 
-import { holdButton } from '../support/gestures';
 import type { ScenarioContext, Scenarios } from './scenario';
+import { holdButton } from '../support/gestures';
 
 const LONG_LABEL = 'Northern wastewater treatment plant no 2';
 const LONG_BODY = 'Pump 3 fault. Motor overload, level 92% and rising. '.repeat(39).slice(0, 2000);
@@ -54,12 +54,17 @@ export const ALARM_SCREEN_SCENARIOS: Scenarios = {
     }
     await phone.receiveSms(SOURCE_NUMBER, LONG_BODY);
     await phone.alarmScreen.getByText(/of 50$/).waitFor();
+    // A throttled notification is still due, and would reopen a dismissed screen.
+    await phone.skipTime(5000);
     await capture('alarm-50-sounding-long-text');
     await holdButton(app.holdTarget);
     await capture('alarm-previous-acknowledged');
     await app.dismissAlarmScreen();
+    await phone.setTimePaused(false);
+    const longAlarmRow = app.getAlarmRows('Acknowledged with SMS');
+    await longAlarmRow.waitFor();
     await capture('alarms-long-text');
-    await app.getAlarmRows().first().tap();
+    await longAlarmRow.tap();
     await capture('detail-long-text');
     await app.press('Back');
     await app.openTab('Sources');

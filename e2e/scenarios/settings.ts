@@ -51,6 +51,14 @@ export const SETTINGS_SCENARIOS: Scenarios = {
     await app.getText(/^Delete \d+ alarms/).waitFor();
     await capture('settings-retention-confirmation');
     await app.confirmSheet('Cancel');
+    await phone.page.evaluate(() => {
+      window.simulator.phone.device.exportStorage.createFile = async () => ({
+        append: async () => {},
+        share: () => new Promise(() => {}),
+      });
+    });
+    await app.press(/^Export/);
+    await capture('settings-exporting');
     await app.press('Clear history');
     await capture('settings-clear-history');
   },

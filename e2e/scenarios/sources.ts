@@ -1,5 +1,5 @@
-import { swipeLeft } from '../support/gestures';
 import type { Scenarios } from './scenario';
+import { swipeLeft } from '../support/gestures';
 
 export const SOURCE_SCENARIOS: Scenarios = {
   async 'source editor'({ phone, app, capture }) {

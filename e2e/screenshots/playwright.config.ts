@@ -9,9 +9,10 @@ export default defineConfig({
   testMatch: 'capture.ts',
   timeout: 240_000,
   projects: [
-    { name: 'phone' },
-    { name: 'small', use: { viewport: { width: 320, height: 568 } }, grepInvert: /@once/ },
-    { name: 'large-font', grepInvert: /@once/ },
+    { name: 'light' },
+    { name: 'dark', use: { colorScheme: 'dark' } },
+    { name: 'small', use: { viewport: { width: 320, height: 568 } }, grepInvert: /@themes-only/ },
+    { name: 'large-font', grepInvert: /@themes-only/ },
     {
       name: 'landscape',
       use: { viewport: { width: 844, height: 390 } },

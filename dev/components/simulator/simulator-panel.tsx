@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { isLargeFontOn, setLargeFontOn } from '../../browser/large-font';
 import { ConditionControl } from './condition-control';
 import {
   type Condition,
@@ -14,6 +13,7 @@ import { DataControls, ProcessControls, TimeControls } from './lifecycle-control
 import { SentSmsList, SoundStatus } from './phone-output';
 import { SmsForm } from './sms-form';
 import { SwitchControl } from './switch-control';
+import { isLargeFontOn, setLargeFontOn } from '../../browser/large-font';
 
 interface CardProps {
   title: string;
