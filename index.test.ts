@@ -41,6 +41,7 @@ async function startProcess() {
   let reportSound: (modules: string[]) => void;
   const modulesAtSound = new Promise<string[]>((resolve) => (reportSound = resolve));
   const { binding } = createFakeBinding({
+    getBootCount: () => 1,
     getElapsedTime: () => 0,
     getRingerMode: () => 'normal',
     getPendingSms: async (afterSequence) =>

@@ -51,6 +51,10 @@ function MainContent() {
   const status = useServiceState((state) => state.status);
   const startServices = useAsyncAction('startServices', () => services.start());
 
+  useEffect(() => {
+    if (status === 'ready') services.settings.requestDailySweep();
+  }, [services, status]);
+
   if (status === 'loading') return <LoadingState />;
   if (status === 'failed') {
     return (

@@ -20,8 +20,9 @@ import { ALARM_COLUMNS } from './alarm-repository';
 import { buildSearchCondition } from './alarm-search';
 import { alarms } from './tables';
 
-/** Rows that one search statement scans, so that it never delays the insert of a new alarm. */
+// One connection serves all queries, so a long statement would delay the insert of a new alarm.
 const SEARCH_WINDOW_SIZE = 2000;
+const DELETE_BATCH_SIZE = 500;
 
 const FILTER_CONDITIONS: Record<AlarmFilter, SQL | undefined> = {
   all: undefined,
@@ -73,6 +74,16 @@ export function createAlarmHistoryRepository(orm: SqliteRemoteDatabase) {
     return rows;
   }
 
+  async function deleteBatch(condition: SQL | undefined): Promise<number> {
+    const { sequence } = alarms;
+    const batch = orm.select({ sequence }).from(alarms).where(condition).limit(DELETE_BATCH_SIZE);
+    const deletedRows = await orm
+      .delete(alarms)
+      .where(inArray(sequence, batch))
+      .returning({ sequence });
+    return deletedRows.length;
+  }
+
   return {
     async findPage(query: AlarmQuery, cursor: number | null, pageSize: number): Promise<AlarmPage> {
       const filterCondition = FILTER_CONDITIONS[query.filter];
@@ -116,18 +127,17 @@ export function createAlarmHistoryRepository(orm: SqliteRemoteDatabase) {
       return orm.$count(alarms, buildExpiredCondition(cutoffTime));
     },
 
-    /** Deletes up to `limit` acknowledged alarms received before `cutoffTime`; returns the count. */
-    async deleteExpiredAlarms(cutoffTime: number, limit: number): Promise<number> {
-      const expiredAlarms = orm
-        .select({ sequence: alarms.sequence })
-        .from(alarms)
-        .where(buildExpiredCondition(cutoffTime))
-        .limit(limit);
-      const deletedRows = await orm
-        .delete(alarms)
-        .where(inArray(alarms.sequence, expiredAlarms))
-        .returning({ sequence: alarms.sequence });
-      return deletedRows.length;
+    /** Deletes one batch of acknowledged alarms received before `cutoffTime`; returns its size. */
+    deleteExpiredAlarms(cutoffTime: number): Promise<number> {
+      return deleteBatch(buildExpiredCondition(cutoffTime));
+    },
+
+    /** Returns a cursor that is above every stored alarm, or null when there is none. */
+    findEndCursor: () => findWindowEnd(null),
+
+    /** Deletes one batch of the alarms below `cursor`; returns its size. */
+    deleteAlarmsBefore(cursor: number, keptIds: string[]): Promise<number> {
+      return deleteBatch(and(lt(alarms.sequence, cursor), notInArray(alarms.id, keptIds)));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, notInArray, type Placeholder, sql } from 'drizzle-orm';
+import { eq, getTableColumns, type Placeholder, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
@@ -64,10 +64,6 @@ export function createAlarmRepository(orm: SqliteRemoteDatabase) {
 
     async deleteAlarm(alarmId: string): Promise<void> {
       await orm.delete(alarms).where(eq(alarms.id, alarmId));
-    },
-
-    async deleteAllExcept(alarmIds: string[]): Promise<void> {
-      await orm.delete(alarms).where(notInArray(alarms.id, alarmIds));
     },
   };
 }

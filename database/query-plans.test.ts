@@ -35,7 +35,7 @@ test.each<[string, (database: Database) => Promise<unknown>, string]>([
     ({ alarmHistory }) => alarmHistory.findSmsAlarmsBySource('id', 20),
     'alarms_source',
   ],
-  ['the sweep', ({ alarmHistory }) => alarmHistory.deleteExpiredAlarms(0, 500), 'alarms_retention'],
+  ['the sweep', ({ alarmHistory }) => alarmHistory.deleteExpiredAlarms(0), 'alarms_retention'],
 ])('the query for %s reads an index in order', async (_name, runQuery, expectedIndex) => {
   const plan = await explainQuery(runQuery);
   expect(plan).toContain(expectedIndex);

@@ -1,10 +1,10 @@
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { Settings } from '@/types/settings';
+import type { BootRecord, Settings } from '@/types/settings';
 
-import { settings } from './tables';
+import { bootRecord, settings } from './tables';
 
-const SETTINGS_ROW_ID = 1;
+const ROW_ID = 1;
 
 export function createSettingsRepository(orm: SqliteRemoteDatabase) {
   return {
@@ -18,8 +18,21 @@ export function createSettingsRepository(orm: SqliteRemoteDatabase) {
     async saveSettings(values: Settings): Promise<void> {
       await orm
         .insert(settings)
-        .values({ id: SETTINGS_ROW_ID, ...values })
+        .values({ id: ROW_ID, ...values })
         .onConflictDoUpdate({ target: settings.id, set: values });
+    },
+
+    async findBootRecord(): Promise<BootRecord | null> {
+      const { bootId, bootTime } = bootRecord;
+      const [row] = await orm.select({ bootId, bootTime }).from(bootRecord);
+      return row ?? null;
+    },
+
+    async saveBootRecord(values: BootRecord): Promise<void> {
+      await orm
+        .insert(bootRecord)
+        .values({ id: ROW_ID, ...values })
+        .onConflictDoUpdate({ target: bootRecord.id, set: values });
     },
   };
 }

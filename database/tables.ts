@@ -42,8 +42,8 @@ export const sources = sqliteTable('sources', {
 export const alarms = sqliteTable(
   'alarms',
   {
-    /** Insertion order. Lists sort and page on it, so a clock change cannot bury a new alarm. */
-    sequence: integer().primaryKey(),
+    /** Insertion order. Lists sort and page on it, so a clock change cannot reorder them. */
+    sequence: integer().primaryKey({ autoIncrement: true }),
     id: text().notNull().unique('alarms_id'),
     kind: text().$type<AlarmKind>().notNull(),
     sourceId: text().references(() => sources.id, { onDelete: 'set null' }),
@@ -109,4 +109,11 @@ export const settings = sqliteTable('settings', {
   id: integer().primaryKey(),
   retentionDays: integer(),
   onboardingDone: integer({ mode: 'boolean' }).notNull(),
+});
+
+/** Holds at most one row. */
+export const bootRecord = sqliteTable('boot_record', {
+  id: integer().primaryKey(),
+  bootId: text().notNull(),
+  bootTime: integer().notNull(),
 });

@@ -37,6 +37,7 @@ export function createDevice(binding: SmsAlarmBinding): Device {
     createId: randomUUID,
     exportStorage,
     followUpNotifier: createFollowUpNotifier(),
+    getBootId: () => String(binding.getBootCount()),
     keepAwake: createKeepAwake(logger),
     localization,
     logger,

@@ -1,8 +1,5 @@
-import {
-  ACK_NUMBER,
-  createServiceHarness,
-  type ServiceHarness,
-} from '@/test/support/service-harness';
+import { ACK_NUMBER } from '@/test/support/plant-source';
+import { createServiceHarness, type ServiceHarness } from '@/test/support/service-harness';
 
 let harness: ServiceHarness;
 

@@ -1,8 +1,11 @@
 import type { Database } from '@/database';
 import type { Alarm, AlarmState } from '@/types/alarm';
-import type { Logger } from '@/types/system-device';
+import type { Device } from '@/types/device';
 import { isReplyInFlight } from '@/utils/alarm-status';
 
+import { restartSounding } from './alarm-transitions';
+
+const MAX_INSERT_DELAY_MS = 1000;
 /** Keeps one statement well under SQLite's limit of 32,766 parameters. */
 const WRITE_BATCH_SIZE = 100;
 
@@ -20,7 +23,7 @@ function getSoundingStart(alarm: Alarm): number {
  * Write-behind cache of the alarms that have a deadline or a reply in flight. Changes apply in
  * memory first, so the sound never waits for an update and a full disk cannot block one.
  */
-export function createAlarmCache(database: Database, logger: Logger) {
+export function createAlarmCache(database: Database, { clock, logger }: Device) {
   /** Ordered by the start of sounding, oldest first. */
   const activeAlarms = new Map<string, Alarm>();
   const dirtyAlarms = new Map<string, Alarm>();
@@ -46,7 +49,16 @@ export function createAlarmCache(database: Database, logger: Logger) {
     return hasFlushFailed ? [...dirtyAlarms.values()] : [];
   }
 
+  function updateAlarm(previous: Alarm, next: Alarm): void {
+    // Reinsertion moves an alarm that sounds again to the newest position.
+    if (previous.state !== next.state) activeAlarms.delete(next.id);
+    cacheAlarm(next);
+    dirtyAlarms.set(next.id, next);
+    changedStates.add(previous.state).add(next.state);
+  }
+
   return {
+    updateAlarm,
     getCachedAlarm,
     getCachedAlarms,
     getUnsavedAlarms,
@@ -84,14 +96,10 @@ export function createAlarmCache(database: Database, logger: Logger) {
       }
       cacheAlarm(alarm);
       changedStates.add(alarm.state);
-    },
-
-    updateAlarm(previous: Alarm, next: Alarm): void {
-      // Reinsertion moves an alarm that sounds again to the newest position.
-      if (previous.state !== next.state) activeAlarms.delete(next.id);
-      cacheAlarm(next);
-      dirtyAlarms.set(next.id, next);
-      changedStates.add(previous.state).add(next.state);
+      // The sound starts only now, so a stalled insert must not count towards the duration.
+      const now = clock.getTime();
+      if (now - getSoundingStart(alarm) > MAX_INSERT_DELAY_MS)
+        updateAlarm(alarm, restartSounding(alarm, now));
     },
 
     /** Evicts an alarm whose row has been deleted. */
@@ -101,7 +109,7 @@ export function createAlarmCache(database: Database, logger: Logger) {
     },
 
     /** Writes the changed alarms. After a failure they stay cached for the next flush. */
-    async flush(): Promise<void> {
+    async flushAlarms(): Promise<void> {
       try {
         while (dirtyAlarms.size > 0) {
           const batch = [...dirtyAlarms.values()].slice(0, WRITE_BATCH_SIZE);
@@ -116,6 +124,10 @@ export function createAlarmCache(database: Database, logger: Logger) {
 
     isSaved(alarmId: string): boolean {
       return !dirtyAlarms.has(alarmId);
+    },
+
+    markStatesChanged(states: AlarmState[]): void {
+      for (const state of states) changedStates.add(state);
     },
 
     /** Returns and resets the states that alarms have entered or left. */

@@ -5,15 +5,11 @@ import { unparse } from 'papaparse';
 import type { Alarm } from '@/types/alarm';
 import type { DeviceLocale } from '@/types/system-device';
 
+import { escapeSpreadsheetText } from './spreadsheet-text';
+
 /** Excel reads a CSV file as UTF-8 only when it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
-/**
- * Text that a spreadsheet would not keep as text: a formula, or digits without a letter, which
- * become a number or a date ("0701234567", "1/2"). Such a cell gets a leading apostrophe.
- */
-const REINTERPRETED_TEXT = /^\s*[=+\-@\uFF1D\uFF0B\uFF0D\uFF20]|^[\t\r]|^\s*\d[\d\s.,:/%-]*$/;
-
 type Cell = string | number | null;
 
 /** ISO 8601 local time with its UTC offset. */
@@ -56,14 +52,18 @@ export function createAlarmCsvFormatter(t: TFunction, locale: DeviceLocale) {
   ];
 
   function formatLines(rows: Cell[][]): string {
-    const lines = unparse(rows, {
-      // Excel splits on semicolons where the decimal separator is a comma.
-      delimiter: locale.decimalSeparator === ',' ? ';' : ',',
-      newline: LINE_END,
-      // LibreOffice splits on commas, semicolons and tabs alike unless the cell is quoted.
-      quotes: (cell) => typeof cell === 'string',
-      escapeFormulae: REINTERPRETED_TEXT,
-    });
+    const escapeCell = (cell: Cell) =>
+      typeof cell === 'string' ? escapeSpreadsheetText(cell) : cell;
+    const lines = unparse(
+      rows.map((row) => row.map(escapeCell)),
+      {
+        // Excel splits on semicolons where the decimal separator is a comma.
+        delimiter: locale.decimalSeparator === ',' ? ';' : ',',
+        newline: LINE_END,
+        // LibreOffice splits on commas, semicolons and tabs alike unless the cell is quoted.
+        quotes: (cell) => typeof cell === 'string',
+      },
+    );
     return lines + LINE_END;
   }
 

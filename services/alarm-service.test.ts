@@ -1,8 +1,7 @@
+import { ACK_NUMBER, PLANT_SOURCE } from '@/test/support/plant-source';
 import {
-  ACK_NUMBER,
   createServiceHarness,
   type ServiceHarness,
-  SOURCE_VALUES,
   START_TIME,
 } from '@/test/support/service-harness';
 
@@ -32,6 +31,15 @@ describe('acknowledgeAlarms', () => {
     harness.callLog.length = 0;
     await harness.acknowledgeAlarm(alarmId);
     expect(harness.callLog[0]).toBe('alarmPlayer.stop');
+  });
+
+  test('stops the sound while the write of another event is stalled', async () => {
+    await harness.addSource();
+    const alarmId = await harness.receiveSms();
+    harness.delayCalls('sql.insert', 3000);
+    await harness.receiveSms();
+    await harness.settleAfter(void harness.services.alarms.acknowledgeAlarms([alarmId], 'list'));
+    expect(harness.getPhoneState().playback).toBeNull();
   });
 
   test('keeps stoppedAt of an alarm that timed out', async () => {
@@ -69,6 +77,15 @@ describe('deleteAlarm', () => {
     await expect(harness.services.alarms.deleteAlarm(alarmId)).rejects.toThrow('"sounding"');
   });
 
+  test('removes the queue entry of an alarm whose player failed', async () => {
+    await harness.addSource();
+    harness.failCalls('alarmPlayer.play');
+    const alarmId = await harness.receiveSms();
+    await harness.clock.advance(30_000);
+    await harness.services.alarms.deleteAlarm(alarmId);
+    expect(harness.getPhoneState().pendingSms).toEqual([]);
+  });
+
   test('cancels a pending repeat', async () => {
     await harness.addSource({ repeatIntervalSec: 60 });
     const alarmId = await harness.receiveSms();
@@ -81,27 +98,32 @@ describe('deleteAlarm', () => {
 
 describe('startTestAlarm', () => {
   test('plays the unsaved values', async () => {
-    await harness.services.alarms.startTestAlarm({ ...SOURCE_VALUES, soundId: 'chime' });
+    await harness.services.alarms.startTestAlarm({ ...PLANT_SOURCE, soundId: 'chime' });
     expect(harness.getPhoneState().playback?.soundUri).toBe('bundled:chime');
   });
 
   test('accepts an empty form', async () => {
-    const values = { ...SOURCE_VALUES, label: '', phoneNumber: '', durationSec: NaN };
+    const values = { ...PLANT_SOURCE, label: '', phoneNumber: '', durationSec: NaN };
     await harness.services.alarms.startTestAlarm(values);
     expect(await harness.getAlarms()).toMatchObject([
       { body: 'TEST alarm', sourceLabel: 'Test', durationSec: 10 },
     ]);
   });
 
+  test('is stored although the repeat count is invalid', async () => {
+    await harness.services.alarms.startTestAlarm({ ...PLANT_SOURCE, maxRepeatCount: NaN });
+    expect(harness.services.store.getState().unsavedAlarmCount).toBe(0);
+  });
+
   test('never sends a reply', async () => {
-    await harness.services.alarms.startTestAlarm({ ...SOURCE_VALUES, ackNumber: ACK_NUMBER });
+    await harness.services.alarms.startTestAlarm({ ...PLANT_SOURCE, ackNumber: ACK_NUMBER });
     const [alarm] = await harness.getAlarms();
     await harness.acknowledgeAlarm(alarm.id);
     expect(harness.getPhoneState().attemptedSms).toEqual([]);
   });
 
   test('starts the headless task, so that its timeout runs in the background', async () => {
-    await harness.settleAfter(harness.services.alarms.startTestAlarm(SOURCE_VALUES));
+    await harness.settleAfter(harness.services.alarms.startTestAlarm(PLANT_SOURCE));
     expect(harness.getPhoneState().activeTaskCount).toBe(1);
   });
 });

@@ -5,18 +5,18 @@ import { canRetryReply, isAlarmOpen } from '@/utils/alarm-status';
 import { normalizeSender } from '@/utils/sender';
 
 import { acknowledgeAlarm, createAlarm, startReply } from './alarm-transitions';
-import { type EventQueue, HIGH_PRIORITY } from './event-queue';
+import type { EventQueue } from './event-queue';
 import { createReplySender } from './reply-sender';
 import type { ServiceContext } from './service-context';
 
 export function createAlarmService(context: ServiceContext, events: EventQueue): AlarmService {
-  const { alarmCache, confirmations, database, device, tasks } = context;
+  const { alarmCache, confirmations, database, device, sound, tasks } = context;
   const replies = createReplySender(context, events);
 
   /** Runs `updateAlarms` as an event, then sends the replies that it started. */
   function runReplyEvent(updateAlarms: () => Promise<Alarm[]>): Promise<void> {
     return tasks.trackTask(async () => {
-      replies.enqueueReplies(await events.runEvent(updateAlarms, HIGH_PRIORITY));
+      replies.enqueueReplies(await events.runEvent(updateAlarms, 'urgent'));
     });
   }
 
@@ -39,7 +39,10 @@ export function createAlarmService(context: ServiceContext, events: EventQueue):
       const uniqueIds = [...new Set(alarmIds)];
       const cachedIds = uniqueIds.filter((alarmId) => alarmCache.getCachedAlarm(alarmId));
       const storedIds = uniqueIds.filter((alarmId) => !alarmCache.getCachedAlarm(alarmId));
-      if (cachedIds.length > 0) await acknowledgeInOneEvent(cachedIds, origin);
+      if (cachedIds.length > 0) {
+        const unmuteAlarms = sound.muteAlarms(cachedIds);
+        await acknowledgeInOneEvent(cachedIds, origin).finally(unmuteAlarms);
+      }
       // One event per alarm lets a new SMS sound in between.
       for (const alarmId of storedIds) await acknowledgeInOneEvent([alarmId], origin);
     },
@@ -63,6 +66,7 @@ export function createAlarmService(context: ServiceContext, events: EventQueue):
         }
         await database.alarms.deleteAlarm(alarmId);
         alarmCache.evictAlarm(alarmId);
+        confirmations.markPresented(alarmId);
         context.publishHistoryChange([alarm.state]);
       });
     },

@@ -15,6 +15,8 @@ type AlarmOrigin = Pick<
 /** The deadline counts from `now`, so an SMS that waited in the queue sounds in full. */
 export function createAlarm(origin: AlarmOrigin, source: SourceValues, now: number): Alarm {
   const hasReply = origin.kind === 'sms';
+  // The repeat settings of a test alarm come from an unvalidated form.
+  const hasRepeats = origin.kind !== 'test';
   return {
     id: origin.id,
     kind: origin.kind,
@@ -40,8 +42,8 @@ export function createAlarm(origin: AlarmOrigin, source: SourceValues, now: numb
     replyFinishedAt: null,
     replyAttempts: 0,
     replyError: null,
-    repeatIntervalSec: origin.kind === 'test' ? null : source.repeatIntervalSec,
-    maxRepeatCount: source.maxRepeatCount,
+    repeatIntervalSec: hasRepeats ? source.repeatIntervalSec : null,
+    maxRepeatCount: hasRepeats ? source.maxRepeatCount : 0,
     repeatCount: 0,
     nextRepeatAt: null,
   };

@@ -1,5 +1,5 @@
 import type { BodyFilter } from '@/types/source';
-import { findPhraseEnd, foldText } from '@/utils/phrase';
+import { findPhraseEnd, foldText, isInsideToken } from '@/utils/phrase';
 
 /** An ignored phrase takes precedence over a required one. Blank phrases have no effect. */
 export function isBodyAccepted(
@@ -9,9 +9,14 @@ export function isBodyAccepted(
   if (requiredPhrases.length === 0 && ignoredPhrases.length === 0) return true;
 
   const foldedBody = foldText(body);
-  const isInBody = (foldedPhrase: string) => findPhraseEnd(foldedBody, foldedPhrase) !== null;
-  if (ignoredPhrases.map(foldText).some(isInBody)) return false;
+  // Word boundaries are strict for ignoring and lenient for requiring, so doubt always rings.
+  const isIgnored = (phrase: string) =>
+    findPhraseEnd(foldedBody, foldText(phrase), isInsideToken) !== null;
+  if (ignoredPhrases.some(isIgnored)) return false;
 
   const foldedRequiredPhrases = requiredPhrases.map(foldText).filter((phrase) => phrase !== '');
-  return foldedRequiredPhrases.length === 0 || foldedRequiredPhrases.some(isInBody);
+  return (
+    foldedRequiredPhrases.length === 0 ||
+    foldedRequiredPhrases.some((phrase) => findPhraseEnd(foldedBody, phrase) !== null)
+  );
 }

@@ -38,7 +38,8 @@ export function createDeadlineScheduler(
       scheduledTime = undefined;
     },
 
-    async updateSchedule(activeAlarms: Alarm[], sources: Source[]): Promise<void> {
+    /** Returns false when the exact alarm could not be set. */
+    async updateSchedule(activeAlarms: Alarm[], sources: Source[]): Promise<boolean> {
       const timeoutTime = getEarliestTime(
         activeAlarms.map((alarm) => (alarm.state === 'sounding' ? alarm.expiresAt : null)),
       );
@@ -49,13 +50,15 @@ export function createDeadlineScheduler(
         ...activeAlarms.map((alarm) => alarm.nextRepeatAt),
         ...sources.map((source) => source.heartbeatDueAt),
       ]);
-      if (time === scheduledTime) return;
+      if (time === scheduledTime) return true;
       scheduledTime = time;
       try {
         await backgroundRunner.scheduleTask(time);
+        return true;
       } catch (error) {
         logger.logError('scheduleTask', error);
         scheduledTime = undefined;
+        return false;
       }
     },
   };

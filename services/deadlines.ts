@@ -19,9 +19,10 @@ export function repeatDueAlarms({ alarmCache, device }: ServiceContext): void {
   }
 }
 
-/** Keeps the remaining time of every deadline after the wall clock moved by `offsetMs`. */
-export function shiftAllDeadlines(context: ServiceContext, offsetMs: number): void {
-  const { alarmCache, sourceCache } = context;
+/** Keeps the remaining time of every deadline when the wall clock has been moved. */
+export function applyClockChange({ alarmCache, clockChanges, sourceCache }: ServiceContext): void {
+  const offsetMs = clockChanges.takeClockOffset();
+  if (offsetMs === 0) return;
   for (const alarm of alarmCache.getActiveAlarms()) {
     if (alarm.ackAt === null) alarmCache.updateAlarm(alarm, shiftDeadlines(alarm, offsetMs));
   }

@@ -1,14 +1,14 @@
 import { Mutex } from 'async-mutex';
 
-import { createClockChangeDetector } from './clock-change';
+import { createBoundedRetry } from './bounded-retry';
 import { createDeadlineScheduler } from './deadline-scheduler';
-import { expireOverdueAlarms, shiftAllDeadlines } from './deadlines';
+import { applyClockChange, expireOverdueAlarms } from './deadlines';
 import type { ServiceContext } from './service-context';
-import { createSoundController } from './sound-controller';
 import { createSoundingNotification } from './sounding-notification';
+import { createStatePublisher } from './state-publisher';
 
-/** Runs before every waiting event, so that a flood cannot delay an acknowledgement. */
-export const HIGH_PRIORITY = 1;
+/** An `urgent` event runs before all waiting events. A `bulk` event may skip a render. */
+type EventKind = 'urgent' | 'normal' | 'bulk';
 
 export type EventQueue = ReturnType<typeof createEventQueue>;
 
@@ -17,12 +17,13 @@ export type EventQueue = ReturnType<typeof createEventQueue>;
  * from them, the sound first.
  */
 export function createEventQueue(context: ServiceContext) {
-  const { alarmCache, confirmations, device, sourceCache, store, tasks } = context;
+  const { alarmCache, clockChanges, confirmations, device, sound, sourceCache, tasks } = context;
   const mutex = new Mutex();
-  const detectClockChange = createClockChangeDetector(device.clock);
-  const sound = createSoundController(device);
+  const publisher = createStatePublisher(context);
   const notification = createSoundingNotification(context, tasks);
   const scheduler = createDeadlineScheduler(device, requestUpdate);
+  const reportOutcome = createBoundedRetry(device.clock, tasks, requestUpdate);
+  let waitingEventCount = 0;
   let endSoundingTask: (() => void) | null = null;
 
   function updateSoundingTask(isSounding: boolean): void {
@@ -35,40 +36,49 @@ export function createEventQueue(context: ServiceContext) {
     }
   }
 
-  async function applyEffects(): Promise<void> {
+  async function applyEffects(kind: EventKind): Promise<void> {
+    const isPlayerWorking = await sound.updateSound();
     const soundingAlarms = alarmCache.getSoundingAlarms();
-    const isPlayerWorking = await sound.updateSound(soundingAlarms);
+    const skipsRender =
+      kind === 'bulk' && waitingEventCount > 0 && publisher.canSkipDuringBacklog();
     updateSoundingTask(soundingAlarms.length > 0);
-    store.setState({ soundingAlarms, sources: sourceCache.getSources() });
+    if (!skipsRender) publisher.publishCaches();
     notification.updateNotification(soundingAlarms);
 
     // Before the writes: if the process dies during them, the exact alarm restarts it.
-    await scheduler.updateSchedule(alarmCache.getActiveAlarms(), sourceCache.getSources());
-    await alarmCache.flush();
-    await sourceCache.flush();
+    const isScheduled = await scheduler.updateSchedule(
+      alarmCache.getActiveAlarms(),
+      sourceCache.getSources(),
+    );
+    await clockChanges.flushRecord();
+    await alarmCache.flushAlarms();
+    await sourceCache.flushSources();
     await confirmations.confirmEntries(isPlayerWorking);
 
-    store.setState({ unsavedAlarmCount: alarmCache.getUnsavedAlarms().length });
-    const changedStates = alarmCache.takeChangedStates();
-    if (changedStates.length > 0) context.publishHistoryChange(changedStates);
+    if (!skipsRender) publisher.publishWrites();
+    reportOutcome(isPlayerWorking && isScheduled);
   }
 
   /** Resolves with the result of `handleEvent` after its effects are applied. */
-  function runEvent<Result>(handleEvent: () => Result | Promise<Result>, priority = 0) {
+  function runEvent<Result>(
+    handleEvent: () => Result | Promise<Result>,
+    kind: EventKind = 'normal',
+  ) {
     const processEvent = async () => {
-      const clockOffsetMs = detectClockChange();
-      if (clockOffsetMs !== 0) shiftAllDeadlines(context, clockOffsetMs);
+      waitingEventCount -= 1;
+      applyClockChange(context);
       expireOverdueAlarms(context);
       try {
         return await handleEvent();
       } finally {
-        await applyEffects();
+        await applyEffects(kind);
       }
     };
-    return tasks.trackTask(() => mutex.runExclusive(processEvent, priority));
+    waitingEventCount += 1;
+    return tasks.trackTask(() => mutex.runExclusive(processEvent, kind === 'urgent' ? 1 : 0));
   }
 
-  /** Applies timeouts, a clock change and the current ringer mode, and retries failed writes. */
+  /** Applies timeouts, a clock change and the current ringer mode, and retries failed effects. */
   function requestUpdate(): void {
     tasks.spawnTask('requestUpdate', () => runEvent(() => undefined));
   }

@@ -11,6 +11,8 @@ import { buildNotificationContent } from './notification-content';
 import { createNotificationThrottle } from './notification-throttle';
 import type { TaskTracker } from './task-tracker';
 
+export const FOLLOW_UP_STATES: AlarmState[] = ['not_acknowledged', 'ack_sms_failed'];
+
 /** The newest alarm, the displayed count of the others, and one more to detect an overflow. */
 const QUERY_LIMIT = MAX_DISPLAYED_COUNT + 2;
 

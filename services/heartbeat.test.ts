@@ -1,8 +1,5 @@
-import {
-  ACK_NUMBER,
-  createServiceHarness,
-  type ServiceHarness,
-} from '@/test/support/service-harness';
+import { ACK_NUMBER } from '@/test/support/plant-source';
+import { createServiceHarness, type ServiceHarness } from '@/test/support/service-harness';
 
 let harness: ServiceHarness;
 
@@ -87,4 +84,10 @@ test('the alarm sounds after a reboot', async () => {
   await harness.reboot();
   await harness.clock.advance(HOUR_MS);
   expect(harness.getPhoneState().playback).not.toBeNull();
+});
+
+test('setting the clock forward with the app killed raises no alarm', async () => {
+  harness.killProcess();
+  await harness.settleAfter(harness.clock.setTime(harness.clock.getTime() + 2 * HOUR_MS));
+  expect(await harness.getAlarms()).toEqual([]);
 });

@@ -25,19 +25,41 @@ async function exportRow(body?: string): Promise<Record<string, string>> {
   return parse<Record<string, string>>(await exportContent(), { header: true }).data[0];
 }
 
-test.each(['Överhettning 🔥', 'Line 1\nLine 2\r\nLine 3', 'He said "stop", then; left', 'a = b'])(
-  'keeps the body %j intact',
-  async (body) => {
-    expect((await exportRow(body)).Text).toBe(body);
-  },
-);
+test.each([
+  'Överhettning 🔥',
+  'Line 1\nLine 2\r\nLine 3',
+  'He said "stop", then; left',
+  'a = b',
+  'Limits:\n-18,+4',
+  '3 pumps',
+])('keeps the body %j intact', async (body) => {
+  expect((await exportRow(body)).Text).toBe(body);
+});
 
-test.each(['=1+1', '+46701234567', '-11.5 C', '@pump', ' =1+1', '=1\n+1', '\t=1', '007', '1/2'])(
-  'marks the body %j as text',
-  async (body) => {
-    expect((await exportRow(body)).Text).toBe(`'${body}`);
-  },
-);
+test.each([
+  '=1+1',
+  '+46701234567',
+  '-11.5 C',
+  '@pump',
+  ' =1+1',
+  '=1\n+1',
+  '\tcmd',
+  '007',
+  '1/2',
+  '1E5',
+  'TRUE',
+  'MAR-1',
+  '3 PM',
+  '.5',
+  '(12)',
+  '$5',
+])('marks the body %j as text', async (body) => {
+  expect((await exportRow(body)).Text).toBe(`'${body}`);
+});
+
+test('marks a formula that another delimiter would isolate', async () => {
+  expect((await exportRow('Temp;=1+1;@SUM(1)')).Text).toBe("Temp;'=1+1;'@SUM(1)");
+});
 
 test('writes times with their UTC offset', async () => {
   const { Received } = await exportRow();
@@ -61,8 +83,21 @@ test('shares nothing when the history is empty', async () => {
   expect(harness.getPhoneState().exportedFiles).toEqual([]);
 });
 
-test('deletes the file after sharing it', async () => {
+test('keeps the file for a share target that reads it late', async () => {
   await exportRow();
+  await harness.clock.advance(60_000);
+  expect(harness.getPhoneState().storedFileNames).toHaveLength(1);
+});
+
+test('deletes the file when the history is cleared', async () => {
+  await exportRow();
+  await harness.services.history.clearHistory();
+  expect(harness.getPhoneState().storedFileNames).toEqual([]);
+});
+
+test('deletes the file 10 minutes after sharing it', async () => {
+  await exportRow();
+  await harness.clock.advance(600_000);
   expect(harness.getPhoneState().storedFileNames).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
+import { insertGeneratedAlarms } from '@/test/support/generated-alarms';
+import { ACK_NUMBER } from '@/test/support/plant-source';
 import {
-  ACK_NUMBER,
   createServiceHarness,
   type ServiceHarness,
   START_TIME,
@@ -98,4 +99,15 @@ describe('search', () => {
     const searchText = Array.from({ length: 2000 }, (_, index) => `w${index}`).join(' ');
     expect(await getBodies({ searchText })).toEqual([]);
   });
+});
+
+test('an alarm that arrives while the history is being cleared is kept', async () => {
+  await harness.addSource();
+  await insertGeneratedAlarms(harness.driver, 1200);
+  harness.delayCalls('sql.delete', 1000);
+  const deletion = harness.services.history.clearHistory();
+  await harness.clock.advance(2500);
+  await harness.receiveSms('new');
+  await Promise.all([deletion, harness.clock.advance(5000)]);
+  expect(await getBodies()).toEqual(['new']);
 });

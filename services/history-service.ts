@@ -5,7 +5,8 @@ import { isAlarmOpen } from '@/utils/alarm-status';
 
 import { forEachAlarmBatch, readAlarmPage } from './alarm-pages';
 import type { EventQueue } from './event-queue';
-import { exportHistory } from './history-export';
+import { clearHistory } from './history-deletion';
+import { createHistoryExporter } from './history-export';
 import { buildReplyBody } from './reply-body';
 import type { ServiceContext } from './service-context';
 
@@ -20,7 +21,8 @@ export function createHistoryService(context: ServiceContext, events: EventQueue
     getAlarm: alarmCache.findAlarm,
     getAlarmPage: (query, cursor) => readAlarmPage(context, query, cursor, ALARM_PAGE_SIZE),
     getIgnoredSms: database.ignoredSms.findBySource,
-    exportHistory: (onProgress) => exportHistory(context, onProgress),
+    exportHistory: createHistoryExporter(context),
+    clearHistory: () => clearHistory(context, events),
 
     getRecentAlarms(sourceId) {
       return database.alarmHistory.findSmsAlarmsBySource(sourceId, RECENT_SMS_COUNT);
@@ -41,18 +43,6 @@ export function createHistoryService(context: ServiceContext, events: EventQueue
         summary.replyCount += alarms.filter(hasSendableReply).length;
       });
       return summary;
-    },
-
-    clearHistory() {
-      return events.runEvent(async () => {
-        await database.ignoredSms.deleteAll();
-        const soundingIds = alarmCache.getSoundingAlarms().map((alarm) => alarm.id);
-        await database.alarms.deleteAllExcept(soundingIds);
-        for (const alarm of alarmCache.getCachedAlarms()) {
-          if (alarm.state !== 'sounding') alarmCache.evictAlarm(alarm.id);
-        }
-        context.publishHistoryChange(['not_acknowledged', 'ack_sms_failed']);
-      });
     },
   };
 }

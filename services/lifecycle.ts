@@ -3,7 +3,7 @@ import type { AlarmService } from '@/types/services';
 import { repeatDueAlarms } from './deadlines';
 import type { EventQueue } from './event-queue';
 import { raiseHeartbeatAlarms } from './heartbeat';
-import { recoverState } from './recovery';
+import { loadStoredState, recoverState } from './recovery';
 import type { Retention } from './retention';
 import type { ServiceContext } from './service-context';
 import { processSms } from './sms-intake';
@@ -16,10 +16,10 @@ export function createLifecycle(
   alarms: AlarmService,
   retention: Retention,
 ) {
-  const { alarmCache, database, device, sourceCache, store, tasks } = context;
+  const { alarmCache, device, sourceCache, store, tasks } = context;
   /** SMS that the trigger has emitted and the event queue has not processed yet. */
   const pendingSmsIds = new Set<string>();
-  let startup: Promise<void> | null = null;
+  let startupPromise: Promise<void> | null = null;
 
   const isReady = () => store.getState().status === 'ready';
 
@@ -30,13 +30,12 @@ export function createLifecycle(
   }
 
   /** Queued behind the pending SMS, because one of them can be a heartbeat. */
-  async function processDueDeadlines(): Promise<void> {
-    await events.runEvent(() => {
+  function processDueDeadlines(): Promise<void> {
+    return events.runEvent(() => {
       events.invalidateSchedule();
       repeatDueAlarms(context);
       return raiseHeartbeatAlarms(context);
-    });
-    retention.requestDailySweep();
+    }, 'bulk');
   }
 
   function deleteUnusedFiles(): Promise<unknown> {
@@ -49,16 +48,11 @@ export function createLifecycle(
 
   async function runStartup(): Promise<void> {
     store.setState({ status: 'loading' });
-    await database.open();
-    await sourceCache.load();
-    const settings = (await database.settings.findSettings()) ?? store.getState().settings;
-    const activeAlarms = await database.alarms.findActiveAlarms();
-
+    const storedState = await loadStoredState(context);
     await events.runEvent(async () => {
       await emitPendingSms();
-      recoverState(context, activeAlarms, pendingSmsIds);
+      recoverState(context, storedState, pendingSmsIds);
     });
-    store.setState({ settings });
     device.ringer.onChange(events.requestUpdate);
     device.systemSettings.onChange(events.requestUpdate);
 
@@ -70,19 +64,20 @@ export function createLifecycle(
   }
 
   function start(): Promise<void> {
-    startup ??= runStartup().catch((error: unknown) => {
+    startupPromise ??= runStartup().catch((error: unknown) => {
       device.logger.logError('start', error);
-      startup = null;
+      startupPromise = null;
       store.setState({ status: 'failed' });
     });
-    return startup;
+    return startupPromise;
   }
 
   device.alarmTrigger.onIncomingSms((sms) => {
     pendingSmsIds.add(sms.id);
     tasks.spawnTask('processSms', async () => {
-      await events.runEvent(() => processSms(context, sms));
+      await events.runEvent(() => processSms(context, sms), 'bulk');
       pendingSmsIds.delete(sms.id);
+      if (pendingSmsIds.size === 0) retention.requestDailySweep();
     });
   });
 

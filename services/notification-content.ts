@@ -1,23 +1,18 @@
 import type { TFunction } from 'i18next';
 
-import { MAX_DISPLAYED_COUNT } from '@/config/limits';
 import type { Alarm } from '@/types/alarm';
+import { formatCount, getAcknowledgeLabel, getDisplayedBody } from '@/utils/alarm-text';
 
 /**
- * Describes `alarm`, the newest of `otherCount + 1` alarms. The user's label and body are
- * concatenated, not interpolated, so that text such as "{{count}}" in them stays literal.
+ * Describes `alarm`, the newest of `otherCount + 1` alarms. The user's label is concatenated,
+ * not interpolated, so that text such as "{{count}}" in it stays literal.
  */
 export function buildNotificationContent(t: TFunction, alarm: Alarm, otherCount: number) {
-  const displayedCount = Math.min(otherCount, MAX_DISPLAYED_COUNT);
-  const countText = otherCount > displayedCount ? `${displayedCount}+` : String(otherCount);
-  const titleSuffix = otherCount > 0 ? ` ${t('notifications.otherAlarms', { countText })}` : '';
+  const otherAlarms = t('notifications.otherAlarms', { countText: formatCount(otherCount) });
   return {
     alarmId: alarm.id,
-    title: alarm.sourceLabel + titleSuffix,
-    body: alarm.body.trim() === '' ? t('notifications.emptyBody') : alarm.body,
-    acknowledgeLabel:
-      alarm.replyNumber === null
-        ? t('notifications.acknowledge')
-        : t('notifications.acknowledgeAndReply'),
+    title: otherCount > 0 ? `${alarm.sourceLabel} ${otherAlarms}` : alarm.sourceLabel,
+    body: getDisplayedBody(alarm, t),
+    acknowledgeLabel: getAcknowledgeLabel(alarm, t),
   };
 }

@@ -1,5 +1,6 @@
 import type { Clock } from '@/types/alarm-device';
 
+import { createBoundedRetry } from './bounded-retry';
 import type { TaskTracker } from './task-tracker';
 
 /**
@@ -10,13 +11,14 @@ const NOTIFICATION_INTERVAL_MS = 1000;
 
 /**
  * Returns a function that requests a run of `update`. The first request runs at once; requests
- * during a run or within the interval after it merge into one trailing run.
+ * during a run or within the interval after it merge into one trailing run. A failed run is retried.
  */
 export function createNotificationThrottle(
   clock: Clock,
   tasks: TaskTracker,
   update: () => Promise<void>,
 ): () => void {
+  const reportOutcome = createBoundedRetry(clock, tasks, requestUpdate);
   let lastRunTime = -Infinity;
   let isRequested = false;
   let isRunning = false;
@@ -31,13 +33,19 @@ export function createNotificationThrottle(
         lastRunTime = clock.getElapsedTime();
         await update();
       }
+      reportOutcome(true);
+    } catch (error) {
+      reportOutcome(false);
+      throw error;
     } finally {
       isRunning = false;
     }
   }
 
-  return () => {
+  function requestUpdate(): void {
     isRequested = true;
     if (!isRunning) tasks.spawnTask('updateNotification', runRequestedUpdates);
-  };
+  }
+
+  return requestUpdate;
 }

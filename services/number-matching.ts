@@ -7,8 +7,11 @@ const MAX_CALLING_CODE_LENGTH = 3;
 export const MIN_SUFFIX_LENGTH = 3;
 const MAX_SUFFIX_LENGTH = 6;
 
+/** A digit after the calling code that is often omitted: Italy's 0, Mexico's 1, Argentina's 9. */
+const OPTIONAL_DIGIT = /^\+(?:(39)0|(52)1|(54)9)/;
+
 /** Some networks omit the "+", so bare digits count as international if valid as such. */
-function parseInternational(number: string): PhoneNumber | undefined {
+export function parseInternational(number: string): PhoneNumber | undefined {
   if (isInternational(number)) return parsePhoneNumberFromString(number);
   const phoneNumber = parsePhoneNumberFromString(`+${number}`);
   return phoneNumber?.isValid() ? phoneNumber : undefined;
@@ -23,6 +26,10 @@ function isDialledForm(number: string, dialledNumber: string): boolean {
     defaultCallingCode: phoneNumber.countryCallingCode,
   });
   return dialled?.number === phoneNumber.number;
+}
+
+function removeOptionalDigit(number: string): string {
+  return number.replace(OPTIONAL_DIGIT, '+$1$2$3');
 }
 
 function getComparedDigits(number: string): string {
@@ -41,12 +48,13 @@ export function getRequiredSuffix(number: string): string {
 /** Returns a test for the sender keys that denote `configuredNumber`, which is a number key. */
 export function createNumberTest(configuredNumber: string): (receivedKey: string) => boolean {
   const requiredSuffix = getRequiredSuffix(configuredNumber);
+  const plainNumber = removeOptionalDigit(configuredNumber);
   const comparedDigits = getComparedDigits(configuredNumber);
 
   return (receivedKey) => {
     // The native filter tests only this suffix, so no match may lack it.
     if (!receivedKey.endsWith(requiredSuffix) || !isNumberKey(receivedKey)) return false;
-    if (configuredNumber === receivedKey) return true;
+    if (removeOptionalDigit(receivedKey) === plainNumber) return true;
     const lacksCountryCode = !isInternational(configuredNumber) || !isInternational(receivedKey);
     if (lacksCountryCode && getComparedDigits(receivedKey) === comparedDigits) return true;
     if (isInternational(receivedKey)) return isDialledForm(receivedKey, configuredNumber);

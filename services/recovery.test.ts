@@ -1,5 +1,5 @@
+import { ACK_NUMBER } from '@/test/support/plant-source';
 import {
-  ACK_NUMBER,
   createServiceHarness,
   type ServiceHarness,
   START_TIME,
@@ -47,6 +47,30 @@ test('a clock set back while the phone is off limits an alarm to its duration', 
   await harness.receiveSms();
   await harness.reboot(() => harness.clock.setTime(START_TIME - 3_600_000));
   expect(harness.getPhoneState().playback).toMatchObject({ stopAfterMs: 30_000 });
+});
+
+test('a clock set back between two processes leaves an alarm its remaining time', async () => {
+  await harness.receiveSms();
+  await harness.clock.advance(20_000);
+  harness.killProcess();
+  await harness.settleAfter(harness.clock.setTime(START_TIME - 3_600_000));
+  expect(harness.getPhoneState().playback).toMatchObject({ stopAfterMs: 10_000 });
+});
+
+test('a reboot restores the notification of an unacknowledged alarm', async () => {
+  const alarmId = await harness.receiveSms();
+  await harness.clock.advance(60_000);
+  await harness.reboot();
+  expect(harness.getPhoneState().followUpNotifications).toMatchObject([{ alarmId }]);
+});
+
+test('a process restart does not repost a dismissed notification', async () => {
+  await harness.receiveSms();
+  await harness.clock.advance(60_000);
+  harness.phone.store.setState({ followUpNotifications: [] });
+  harness.killProcess();
+  await harness.settleAfter(harness.services.start());
+  expect(harness.getPhoneState().followUpNotifications).toEqual([]);
 });
 
 test('startup rewrites the sender filter', async () => {

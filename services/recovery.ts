@@ -2,11 +2,12 @@ import type { Alarm } from '@/types/alarm';
 import { isReplyInFlight } from '@/utils/alarm-status';
 
 import { finishReply, restartSounding, shiftDeadlines } from './alarm-transitions';
-import { expireOverdueAlarms } from './deadlines';
+import { applyClockChange, expireOverdueAlarms } from './deadlines';
+import { FOLLOW_UP_STATES } from './follow-up-notifications';
 import { getHeartbeatDueAt } from './heartbeat';
 import type { ServiceContext } from './service-context';
 
-/** A deadline further ahead than its whole period means that the clock was set back. */
+/** A deadline further ahead than its whole period means a clock set back across a reboot. */
 function getExcessMs(alarm: Alarm, now: number): number {
   return alarm.nextRepeatAt === null
     ? alarm.expiresAt - now - alarm.durationSec * 1000
@@ -22,17 +23,35 @@ function recoverAlarm(alarm: Alarm, isSmsPending: boolean, now: number): Alarm {
   return excessMs > 0 ? shiftDeadlines(alarm, -excessMs) : alarm;
 }
 
-/** Reconciles the stored state with the time that passed while no process was running. */
+export async function loadStoredState({ database }: ServiceContext) {
+  await database.open();
+  const [sources, activeAlarms, settings, bootRecord] = await Promise.all([
+    database.sources.findSources(),
+    database.alarms.findActiveAlarms(),
+    database.settings.findSettings(),
+    database.settings.findBootRecord(),
+  ]);
+  return { sources, activeAlarms, settings, bootRecord };
+}
+
+/** Fills the caches, and accounts for the time that passed while no process was running. */
 export function recoverState(
   context: ServiceContext,
-  activeAlarms: Alarm[],
+  storedState: Awaited<ReturnType<typeof loadStoredState>>,
   pendingSmsIds: Set<string>,
 ): void {
-  const { alarmCache, device, sourceCache } = context;
+  const { alarmCache, clockChanges, device, sourceCache, store } = context;
   const now = device.clock.getTime();
 
-  alarmCache.cacheStoredAlarms(activeAlarms);
-  for (const alarm of activeAlarms) {
+  sourceCache.setSources(storedState.sources);
+  alarmCache.cacheStoredAlarms(storedState.activeAlarms);
+  if (storedState.settings) store.setState({ settings: storedState.settings });
+  const hasRebooted = clockChanges.restoreRecord(storedState.bootRecord);
+  // Android drops all notifications at a reboot.
+  if (hasRebooted) alarmCache.markStatesChanged(FOLLOW_UP_STATES);
+  applyClockChange(context);
+
+  for (const alarm of alarmCache.getActiveAlarms()) {
     const recoveredAlarm = recoverAlarm(alarm, pendingSmsIds.has(alarm.id), now);
     if (recoveredAlarm !== alarm) alarmCache.updateAlarm(alarm, recoveredAlarm);
   }

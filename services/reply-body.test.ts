@@ -57,6 +57,12 @@ describe('buildReplyBody', () => {
   it.each<[string, CodePosition, string, string]>([
     ['*** 🚨 \u26A0\uFE0F #A-17: fault', 'first_word', '', 'A-17'],
     ['Fault, confirm with "Åb9". --\n', 'last_word', '', 'Åb9'],
+    ['Reply 4:Ack, 6:Resolve', 'after_marker', 'reply', '4'],
+    ['Reply 1=Ack 2=Escalate', 'after_marker', 'reply', '1'],
+    ['[ALARM TRIGGERED: 2]Tank', 'after_marker', 'triggered', '2'],
+    ['Code:4711,Pump', 'after_marker', 'code', '4711'],
+    ['s44;03:12;Boiler', 'first_word', '', 's44'],
+    ['Fault at 03:12', 'last_word', '', '03:12'],
     ['Fault CODE:xY7.', 'after_marker', 'code', 'xY7'],
     ['Barcode 1, code - 2', 'after_marker', 'code', '2'],
     ['Alarm #12 high', 'after_marker', '#', '12'],

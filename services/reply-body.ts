@@ -8,6 +8,9 @@ interface ReplyOptions {
   codeMarker: string | null;
 }
 
+/** Ends a word, as in "4:Ack" or "4711;Pump". Between digits, ":" and "," belong to the word. */
+const WORD_SEPARATOR = /[ ;=|()[\]"]|[:,](?!\d)|(?<!\d)[:,]/;
+
 function trimPunctuation(token: string): string {
   const characters = [...token];
   const wordFlags = characters.map(isWordCharacter);
@@ -16,7 +19,7 @@ function trimPunctuation(token: string): string {
 
 function splitWords(text: string): string[] {
   return normalizeText(text)
-    .split(' ')
+    .split(WORD_SEPARATOR)
     .map(trimPunctuation)
     .filter((word) => word !== '');
 }

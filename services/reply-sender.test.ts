@@ -1,9 +1,5 @@
-import {
-  ACK_NUMBER,
-  createServiceHarness,
-  type ServiceHarness,
-  SENDER,
-} from '@/test/support/service-harness';
+import { ACK_NUMBER, SOURCE_NUMBER } from '@/test/support/plant-source';
+import { createServiceHarness, type ServiceHarness } from '@/test/support/service-harness';
 
 let harness: ServiceHarness;
 
@@ -25,7 +21,7 @@ describe('an echo reply', () => {
 
   test('goes to the parsed number through the receiving subscription', async () => {
     const sms = harness.phone.receiveSms({
-      sender: SENDER,
+      sender: SOURCE_NUMBER,
       body: 'Pump 3 fault',
       subscriptionId: 2,
     });
@@ -85,6 +81,16 @@ describe('an echo reply', () => {
     expect(await harness.getAlarm(alarmId)).toMatchObject({ state: 'ack_sms' });
   });
 
+  test('is not resent by a queued retry after a late success', async () => {
+    harness.phone.setConditions({ smsSendOutcome: 'late_success' });
+    const alarmId = await receiveAndAcknowledge('First');
+    await receiveAndAcknowledge('Second');
+    await harness.clock.advance(30_000);
+    await retryReply(alarmId);
+    await harness.clock.advance(120_000);
+    expect(harness.getPhoneState().sentSms).toMatchObject([{ body: 'First' }, { body: 'Second' }]);
+  });
+
   describe('that gets no response', () => {
     let alarmId: string;
 
@@ -114,6 +120,11 @@ describe('an echo reply', () => {
     test('holds back the next reply', async () => {
       await receiveAndAcknowledge('Second');
       expect(harness.getPhoneState().attemptedSms).toHaveLength(1);
+    });
+
+    test('survives Clear history', async () => {
+      await harness.services.history.clearHistory();
+      expect(await harness.getAlarms()).toMatchObject([{ id: alarmId }]);
     });
 
     test('keeps the headless task active', () => {

@@ -30,6 +30,9 @@ export function createReplySender(context: ServiceContext, events: EventQueue) {
     if (replyNumber === null || replyBody === null) {
       throw new Error(`Alarm ${id} has a reply in flight but no replyNumber or replyBody`);
     }
+    // A retry is obsolete when the attempt before it succeeded while it was queued.
+    if ((await alarmCache.findAlarm(id).catch(() => null))?.state === 'ack_sms') return;
+
     const sendResult = device.smsSender
       .send(replyNumber, replyBody, subscriptionId)
       .then(() => null, getErrorCode);

@@ -23,8 +23,8 @@ beforeEach(async () => {
 const getBodies = async () => (await harness.getAlarms()).map(({ body }) => body);
 
 test('the default keeps everything', async () => {
-  await harness.reboot();
-  expect(await getBodies()).toEqual(['open', 'acknowledged']);
+  await harness.receiveSms('new');
+  expect(await getBodies()).toEqual(['new', 'open', 'acknowledged']);
 });
 
 test.each([
@@ -50,9 +50,14 @@ describe('once the alarms have outlived a stored period', () => {
     await harness.clock.advance(60 * DAY_MS);
   });
 
-  test('startup sweeps them', async () => {
-    await harness.reboot();
+  test('opening the app sweeps them', async () => {
+    await harness.settleAfter(harness.services.settings.requestDailySweep());
     expect(await getBodies()).toEqual(['open']);
+  });
+
+  test('a boot does not sweep them, because its clock may be wrong', async () => {
+    await harness.reboot();
+    expect(await getBodies()).toEqual(['open', 'acknowledged']);
   });
 
   test('a new alarm sweeps them', async () => {

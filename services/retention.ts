@@ -2,9 +2,6 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { ServiceContext } from './service-context';
 
-/** Rows per statement, so that a sweep never delays the insert of a new alarm. */
-const DELETE_BATCH_SIZE = 500;
-
 export type Retention = ReturnType<typeof createRetention>;
 
 export function createRetention(context: ServiceContext) {
@@ -23,12 +20,14 @@ export function createRetention(context: ServiceContext) {
 
     const cutoffTime = getCutoffTime(retentionDays);
     await database.ignoredSms.deleteReceivedBefore(cutoffTime);
+    let deletedCount = 0;
     // A change of the period stops a sweep that is under way.
     while (store.getState().settings.retentionDays === retentionDays) {
-      const count = await database.alarmHistory.deleteExpiredAlarms(cutoffTime, DELETE_BATCH_SIZE);
-      if (count < DELETE_BATCH_SIZE) break;
+      const batchCount = await database.alarmHistory.deleteExpiredAlarms(cutoffTime);
+      if (batchCount === 0) break;
+      deletedCount += batchCount;
     }
-    context.publishHistoryChange([]);
+    context.publishHistoryChange(deletedCount > 0 ? ['ack_sms_failed'] : []);
   }
 
   return {

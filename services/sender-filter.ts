@@ -8,14 +8,14 @@ import type { Source } from '@/types/source';
 import { WILDCARD } from '@/utils/sender';
 
 import { getRequiredSuffix } from './number-matching';
-import { getSenderKey, getSenders, isInternational, isNumberKey } from './sender-key';
-import { hasUnambiguousPrefix, parseWildcard, removeCallingCode } from './wildcard-matching';
+import { getSenderKey, getSenders, isNumberKey } from './sender-key';
+import { hasDialPrefix, parseWildcard } from './wildcard-matching';
 
 const ANY_TEXT = '[\\s\\S]*';
 const TEXT_SEPARATOR = '[^a-z0-9]*';
 /** Includes zero, because a trunk prefix such as "(0)" can stand between significant digits. */
 const DIGIT_SEPARATOR = '[^1-9]*';
-const OPTIONAL_CALLING_CODE = `(?:${DIGIT_SEPARATOR}[1-9]){0,3}`;
+const DIAL_PREFIX = /^\+?\d{0,3}/;
 /** Code point of zero in each script that `parseNumber` reads. */
 const ZERO_CODE_POINTS = [0x30, 0xff10, 0x660, 0x6f0];
 
@@ -37,10 +37,10 @@ function buildDigitPattern(digits: string): string {
 }
 
 function buildNumberGlobPattern(numberGlob: string): string {
-  const nationalGlob = isInternational(numberGlob) ? removeCallingCode(numberGlob) : numberGlob;
-  const allowsCallingCode = /^[+0]/.test(numberGlob) || hasUnambiguousPrefix(numberGlob);
-  const segments = nationalGlob.replaceAll('0', '').split(WILDCARD).map(buildDigitPattern);
-  return (allowsCallingCode ? OPTIONAL_CALLING_CODE : '') + segments.join(ANY_TEXT);
+  // The received number may have another calling code or trunk prefix, or none.
+  const glob = hasDialPrefix(numberGlob) ? numberGlob.replace(DIAL_PREFIX, WILDCARD) : numberGlob;
+  const segments = glob.replaceAll('0', '').split(/\*+/);
+  return segments.map(buildDigitPattern).join(ANY_TEXT);
 }
 
 /** The result must match the whole lowercased sender. */

@@ -1,4 +1,4 @@
-import { SOURCE_VALUES } from '@/test/support/service-harness';
+import { PLANT_SOURCE } from '@/test/support/plant-source';
 import type { Source } from '@/types/source';
 
 import { createSourceMatcher, isSenderMatch } from './sender-matching';
@@ -25,6 +25,9 @@ describe('isSenderMatch', () => {
     ['8 495 123-45-67', '+74951234567'],
     ['011 15-2345-6789', '+5491123456789'],
     ['+354 611 1234', '6111234'],
+    ['+52 1 55 1234 5678', '+525512345678'],
+    ['+54 11 2345 6789', '+5491123456789'],
+    ['+39 (0)2 1234 5678', '+390212345678'],
     ['3315', '3315'],
   ])('matches the number %s with %s in both directions', (first, second) => {
     expect([isSenderMatch(first, second), isSenderMatch(second, first)]).toEqual([true, true]);
@@ -48,6 +51,7 @@ describe('isSenderMatch', () => {
     ['0046701234567', '+33701234567'],
     ['+46701234567', '+46701234568'],
     ['+46701234567', '0801234567'],
+    ['+12025550142', '+13025550142'],
     ['3315', '+46701233315'],
     ['3315', '13315'],
     ['1234567', '+46701234567'],
@@ -85,6 +89,15 @@ describe('isSenderMatch', () => {
     ['0046 70*', '+46701234567', true],
     ['070-123*', '+46701234567', true],
     ['202 555*', '+12025550142', true],
+    ['070*', '46701234567', true],
+    ['+46*', '46701234567', true],
+    ['+46*', '07911123456', false],
+    ['+46 070 123*', '+46701234567', true],
+    ['202555*', '12025550142', true],
+    ['1202555*', '2025550142', true],
+    ['8 916 123*', '+79161234567', true],
+    ['06 30 123*', '+36301234567', true],
+    ['38*', '+38123', true],
     ['*45 67', '+46701234567', true],
   ])('compares the wildcard %s with %s: %s', (pattern, received, expected) => {
     expect(isSenderMatch(pattern, received)).toBe(expected);
@@ -93,7 +106,7 @@ describe('isSenderMatch', () => {
 
 describe('createSourceMatcher', () => {
   function createSource(id: string, values: Partial<Source>): Source {
-    return { ...SOURCE_VALUES, id, updatedAt: 0, ...values } as Source;
+    return { ...PLANT_SOURCE, id, updatedAt: 0, ...values } as Source;
   }
 
   test('skips a disabled source', () => {

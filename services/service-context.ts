@@ -5,8 +5,10 @@ import type { AlarmState } from '@/types/alarm';
 import type { Dependencies, ServiceState } from '@/types/services';
 
 import { createAlarmCache } from './alarm-cache';
+import { createClockChangeDetector } from './clock-change';
 import { createFollowUpNotifications } from './follow-up-notifications';
 import { createSmsConfirmations } from './sms-confirmations';
+import { createSoundController } from './sound-controller';
 import { createSourceCache } from './source-cache';
 import { createTaskTracker } from './task-tracker';
 
@@ -16,7 +18,7 @@ export type ServiceContext = ReturnType<typeof createServiceContext>;
 export function createServiceContext(dependencies: Dependencies) {
   const { device } = dependencies;
   const database = createDatabase(dependencies.openSqlDriver);
-  const alarmCache = createAlarmCache(database, device.logger);
+  const alarmCache = createAlarmCache(database, device);
   const tasks = createTaskTracker(device);
   const followUps = createFollowUpNotifications(dependencies, database, alarmCache, tasks);
   const store = createStore<ServiceState>(() => ({
@@ -33,6 +35,8 @@ export function createServiceContext(dependencies: Dependencies) {
     database,
     alarmCache,
     sourceCache: createSourceCache(database, device.logger),
+    clockChanges: createClockChangeDetector(device, database),
+    sound: createSoundController(device, alarmCache),
     confirmations: createSmsConfirmations(device, alarmCache),
     tasks,
     store,

@@ -21,6 +21,7 @@ export function createSettingsService(
   return {
     completeOnboarding: () => updateSettings({ onboardingDone: true }),
     countExpiredAlarms: retention.countExpiredAlarms,
+    requestDailySweep: retention.requestDailySweep,
 
     async setRetentionDays(retentionDays) {
       await updateSettings({ retentionDays });

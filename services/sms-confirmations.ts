@@ -17,6 +17,10 @@ export function createSmsConfirmations({ alarmTrigger, logger }: Device, alarmCa
     return alarmCache.getCachedAlarm(smsId)?.state === 'sounding';
   }
 
+  function markPresented(smsId: string): void {
+    if (entries.get(smsId) === 'awaiting_sound') entries.set(smsId, 'presented');
+  }
+
   async function confirmEntry(smsId: string, status: EntryStatus): Promise<void> {
     if (alarmCache.isSaved(smsId)) {
       await alarmTrigger.confirmSms(smsId);
@@ -33,8 +37,11 @@ export function createSmsConfirmations({ alarmTrigger, logger }: Device, alarmCa
       entries.set(smsId, isSounding(smsId) ? 'awaiting_sound' : 'presented');
     },
 
-    markPresented(smsId: string): void {
-      if (entries.get(smsId) === 'awaiting_sound') entries.set(smsId, 'presented');
+    /** Call when the user has seen the alarm, although its sound may have failed. */
+    markPresented,
+
+    markSilentEntriesPresented(): void {
+      for (const smsId of entries.keys()) if (!isSounding(smsId)) markPresented(smsId);
     },
 
     async confirmEntries(isPlayerWorking: boolean): Promise<void> {

@@ -61,6 +61,14 @@ test('a replayed SMS does not reopen its acknowledged alarm', async () => {
   expect(await harness.getAlarms()).toMatchObject([{ state: 'ack_phone' }]);
 });
 
+test('a stalled insert does not shorten the alarm', async () => {
+  await harness.addSource();
+  harness.delayCalls('sql.insert', 5000);
+  await harness.receiveSms();
+  await harness.clock.advance(5000);
+  expect(harness.getPhoneState().playback).toMatchObject({ stopAfterMs: 30_000 });
+});
+
 test('the watchdog rings when the player fails', async () => {
   await harness.addSource({ durationSec: 10 });
   harness.failCalls('alarmPlayer.play');

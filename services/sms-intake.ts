@@ -24,8 +24,8 @@ export async function processSms(context: ServiceContext, sms: IncomingSms): Pro
         .catch((error: unknown) => device.logger.logError('insertIgnoredSms', error));
       context.publishHistoryChange([]);
     }
-    // `receivedAt` is in the future if the clock was set back while the SMS was queued.
-    const lastSmsAt = Math.min(receivedAt, now);
+    // A replay must not move the time back, and a clock set back must not leave it in the future.
+    const lastSmsAt = Math.min(Math.max(receivedAt, source.lastSmsAt ?? 0), now);
     sourceCache.updateHeartbeat(source, getHeartbeatDueAt(source, lastSmsAt), lastSmsAt);
   }
   confirmations.addEntry(id);

@@ -4,6 +4,8 @@ import type { Alarm } from '@/types/alarm';
 import type { RingerMode } from '@/types/alarm-device';
 import type { Device } from '@/types/device';
 
+import type { AlarmCache } from './alarm-cache';
+
 interface Playback {
   alarmId: string;
   /** Null vibrates without sound. */
@@ -30,9 +32,11 @@ function selectPlayback(soundingAlarms: Alarm[], ringerMode: RingerMode): Playba
   };
 }
 
-export function createSoundController({ alarmPlayer, clock, logger, ringer }: Device) {
-  /** Undefined while the player's state is unknown: at startup and after a failed call. */
-  let currentPlayback: Playback | null | undefined;
+export function createSoundController(device: Device, alarmCache: AlarmCache) {
+  const { alarmPlayer, clock, logger, ringer } = device;
+  const mutedAlarmIds = new Set<string>();
+  /** The latest player call. Null while the player's state is unknown. */
+  let currentCall: { playback: Playback | null; completion: Promise<void> } | null = null;
 
   function applyPlayback(playback: Playback | null): Promise<void> {
     if (playback === null) return alarmPlayer.stop();
@@ -41,19 +45,31 @@ export function createSoundController({ alarmPlayer, clock, logger, ringer }: De
     return alarmPlayer.play(soundUri, { vibrate, overrideSilent, stopAfterMs });
   }
 
-  return {
-    /** `soundingAlarms` is newest first. Returns false when the player call failed. */
-    async updateSound(soundingAlarms: Alarm[]): Promise<boolean> {
-      try {
-        const playback = selectPlayback(soundingAlarms, ringer.getMode());
-        if (!shallow(playback, currentPlayback)) await applyPlayback(playback);
-        currentPlayback = playback;
-        return true;
-      } catch (error) {
-        logger.logError('updateSound', error);
-        currentPlayback = undefined;
-        return false;
+  /** Makes the player agree with the sounding alarms. Returns false when its call failed. */
+  async function updateSound(): Promise<boolean> {
+    try {
+      const alarms = alarmCache.getSoundingAlarms().filter(({ id }) => !mutedAlarmIds.has(id));
+      const playback = selectPlayback(alarms, ringer.getMode());
+      if (currentCall === null || !shallow(playback, currentCall.playback)) {
+        currentCall = { playback, completion: applyPlayback(playback) };
       }
+      await currentCall.completion;
+      return true;
+    } catch (error) {
+      logger.logError('updateSound', error);
+      currentCall = null;
+      return false;
+    }
+  }
+
+  return {
+    updateSound,
+
+    /** Silences alarms without waiting for the running event. Returns the function that undoes it. */
+    muteAlarms(alarmIds: string[]): () => void {
+      for (const alarmId of alarmIds) mutedAlarmIds.add(alarmId);
+      void updateSound();
+      return () => alarmIds.forEach((alarmId) => mutedAlarmIds.delete(alarmId));
     },
   };
 }

@@ -27,10 +27,6 @@ export function createSourceCache(database: Database, logger: Logger) {
     getSource,
     setSources,
 
-    async load(): Promise<void> {
-      setSources(await database.sources.findSources());
-    },
-
     /** Oldest first. The array keeps its identity until a source changes. */
     getSources(): Source[] {
       sources ??= [...sourcesById.values()];
@@ -41,14 +37,14 @@ export function createSourceCache(database: Database, logger: Logger) {
       return getSource(matchSourceId(sender));
     },
 
-    /** Applies in memory; `flush` writes the change. */
+    /** Applies in memory; `flushSources` writes the change. */
     updateHeartbeat(source: Source, heartbeatDueAt: number | null, lastSmsAt = source.lastSmsAt) {
       sourcesById.set(source.id, { ...source, heartbeatDueAt, lastSmsAt });
       sources = null;
       dirtySourceIds.add(source.id);
     },
 
-    async flush(): Promise<void> {
+    async flushSources(): Promise<void> {
       try {
         for (const sourceId of dirtySourceIds) {
           const source = getSource(sourceId);

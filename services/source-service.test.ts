@@ -1,7 +1,7 @@
+import { PLANT_SOURCE } from '@/test/support/plant-source';
 import {
   createServiceHarness,
   type ServiceHarness,
-  SOURCE_VALUES,
   START_TIME,
 } from '@/test/support/service-harness';
 
@@ -41,7 +41,7 @@ test('saving rejects a duplicate number', async () => {
 
 test('a source is not its own duplicate', async () => {
   const { id } = await harness.addSource();
-  await harness.services.sources.saveSource(id, { ...SOURCE_VALUES, durationSec: 60 });
+  await harness.services.sources.saveSource(id, { ...PLANT_SOURCE, durationSec: 60 });
   expect(getSources()).toMatchObject([{ id, durationSec: 60 }]);
 });
 

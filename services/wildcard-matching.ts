@@ -1,11 +1,19 @@
-import { getCountries, getCountryCallingCode, parseDigits } from 'libphonenumber-js/min';
+import {
+  AsYouType,
+  parseDigits,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js/min';
 
 import { cleanSender, parseNumber, WILDCARD } from '@/utils/sender';
 
+import { parseInternational } from './number-matching';
 import { isInternational, isNumberKey } from './sender-key';
 
 /** A shorter prefix, as in "38*", means a short code: it must not match the country code +380. */
 const MIN_UNAMBIGUOUS_PREFIX_DIGITS = 4;
+/** A "+" before at most this many digits marks a short code, not a country. */
+const MAX_SHORT_CODE_DIGITS = 6;
 
 export interface Wildcard {
   /** Applied to alphanumeric senders. */
@@ -14,17 +22,13 @@ export interface Wildcard {
   numberGlob: string | null;
 }
 
-let callingCodes: Set<string> | undefined;
-
-/** Removes "+" and the country calling code from an international number or glob. */
-export function removeCallingCode(number: string): string {
-  callingCodes ??= new Set(getCountries().map((country) => getCountryCallingCode(country)));
-  const codeLength = [1, 2, 3].find((length) => callingCodes?.has(number.slice(1, 1 + length)));
-  return number.slice(1 + (codeLength ?? 0));
+function getPrefix(numberGlob: string): string {
+  return numberGlob.slice(0, numberGlob.indexOf(WILDCARD));
 }
 
-export function hasUnambiguousPrefix(numberGlob: string): boolean {
-  return numberGlob.replace('+', '').indexOf(WILDCARD) >= MIN_UNAMBIGUOUS_PREFIX_DIGITS;
+/** True when the glob's leading digits may be a calling code or a trunk prefix. */
+export function hasDialPrefix(numberGlob: string): boolean {
+  return /^[+0]/.test(numberGlob) || getPrefix(numberGlob).length >= MIN_UNAMBIGUOUS_PREFIX_DIGITS;
 }
 
 export function parseWildcard(pattern: string): Wildcard {
@@ -50,21 +54,45 @@ function isGlobMatch(glob: string, text: string): boolean {
   return text.slice(offset).endsWith(suffix);
 }
 
-/** Returns the ways to write an international number or glob without its "+". */
-function getPlainForms(number: string, includesAmbiguousForms: boolean): string[] {
-  const nationalNumber = removeCallingCode(number);
-  const ambiguousForms = includesAmbiguousForms ? [number.slice(1), nationalNumber] : [];
-  return [`0${nationalNumber}`, ...ambiguousForms];
+/** Parses a received number as international, or as national in the country of `numberGlob`. */
+function parseReceivedNumber(receivedKey: string, numberGlob: string): PhoneNumber[] {
+  const candidates = [parseInternational(receivedKey)];
+  if (!isInternational(receivedKey) && !numberGlob.startsWith('0')) {
+    const formatter = new AsYouType();
+    formatter.input(`+${parseDigits(getPrefix(numberGlob))}`);
+    const defaultCallingCode = formatter.getCallingCode();
+    const nationalNumber =
+      defaultCallingCode && parsePhoneNumberFromString(receivedKey, { defaultCallingCode });
+    if (nationalNumber && nationalNumber.isValid()) candidates.push(nationalNumber);
+  }
+  return candidates.filter((phoneNumber) => phoneNumber !== undefined);
+}
+
+/** Returns the ways in which people write `phoneNumber`. */
+function getNumberForms(phoneNumber: PhoneNumber): string[] {
+  const { number, countryCallingCode, nationalNumber } = phoneNumber;
+  const nationalForm = parseDigits(phoneNumber.formatNational());
+  return [
+    number,
+    number.slice(1),
+    `+${countryCallingCode}0${nationalNumber}`,
+    nationalNumber,
+    `0${nationalNumber}`,
+    ...(nationalForm.endsWith(nationalNumber) ? [nationalForm] : []),
+  ];
 }
 
 export function isWildcardMatch({ textGlob, numberGlob }: Wildcard, receivedKey: string): boolean {
   if (!isNumberKey(receivedKey)) return isGlobMatch(textGlob, receivedKey);
   if (numberGlob === null) return false;
+  const digits = receivedKey.replace('+', '');
   if (isGlobMatch(numberGlob, receivedKey)) return true;
-  if (isInternational(numberGlob) === isInternational(receivedKey)) return false;
+  if (digits.length <= MAX_SHORT_CODE_DIGITS) return isGlobMatch(numberGlob, digits);
+  if (!hasDialPrefix(numberGlob)) return false;
 
-  const isUnambiguous = hasUnambiguousPrefix(numberGlob);
-  return isInternational(numberGlob)
-    ? getPlainForms(numberGlob, isUnambiguous).some((glob) => isGlobMatch(glob, receivedKey))
-    : getPlainForms(receivedKey, isUnambiguous).some((form) => isGlobMatch(numberGlob, form));
+  // The native filter sees only the received digits, so no form may change the national number.
+  return parseReceivedNumber(receivedKey, numberGlob)
+    .filter(({ nationalNumber }) => digits.endsWith(nationalNumber))
+    .flatMap(getNumberForms)
+    .some((form) => isGlobMatch(numberGlob, form));
 }

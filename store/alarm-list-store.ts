@@ -24,7 +24,7 @@ function reuseUnchangedAlarms(previousAlarms: Alarm[], alarms: Alarm[]): Alarm[]
   });
 }
 
-/** One read runs at a time, and requests during it merge, so a flood cannot pile up queries. */
+/** One read runs at a time, and requests during it merge, so a flood cannot queue many queries. */
 export function createAlarmListStore({ history }: Services, logger: Logger) {
   return createStore<AlarmListState>((set, get) => {
     let nextCursor: number | null = null;

@@ -1,12 +1,7 @@
 /** Kills the process at each database and device call of an operation, then boots the phone. */
 
-import {
-  ACK_NUMBER,
-  createServiceHarness,
-  SENDER,
-  type ServiceHarness,
-  SOURCE_VALUES,
-} from '@/test/support/service-harness';
+import { ACK_NUMBER, PLANT_SOURCE, SOURCE_NUMBER } from '@/test/support/plant-source';
+import { createServiceHarness, type ServiceHarness } from '@/test/support/service-harness';
 
 interface Scenario {
   arrange?: (harness: ServiceHarness) => Promise<unknown>;
@@ -70,7 +65,7 @@ async function observeReplies(harness: ServiceHarness) {
 
 const ONE_SOUNDING_ALARM = { states: ['sounding'], isPlaying: true, pendingCount: 0 };
 const receiveSms = ({ phone }: ServiceHarness) =>
-  phone.receiveSms({ sender: SENDER, body: 'Fault' });
+  phone.receiveSms({ sender: SOURCE_NUMBER, body: 'Fault' });
 const getAlarmIds = async (harness: ServiceHarness) =>
   (await harness.getAlarms()).map(({ id }) => id);
 
@@ -79,17 +74,17 @@ test('changing a number: an SMS from the stored number rings, even before the bo
     arrange: (harness) => harness.addSource(),
     act({ services }) {
       const [{ id }] = services.store.getState().sources;
-      return services.sources.saveSource(id, { ...SOURCE_VALUES, phoneNumber: 'PLANT-A' });
+      return services.sources.saveSource(id, { ...PLANT_SOURCE, phoneNumber: 'PLANT-A' });
     },
     async observe(harness) {
       return (await harness.getAlarms()).map(({ sender }) => sender).join();
     },
     async whileOff(harness) {
-      await harness.receiveSms('Old number', SENDER);
+      await harness.receiveSms('Old number', SOURCE_NUMBER);
       await harness.receiveSms('New number', 'PLANT-A');
     },
   });
-  expect(outcomes).toEqual([SENDER, 'PLANT-A']);
+  expect(outcomes).toEqual([SOURCE_NUMBER, 'PLANT-A']);
 });
 
 test('receiving: the SMS gives one sounding alarm', async () => {

@@ -1,6 +1,6 @@
+import { SOURCE_NUMBER } from '@/test/support/plant-source';
 import {
   createServiceHarness,
-  SENDER,
   type ServiceHarness,
   START_TIME,
 } from '@/test/support/service-harness';
@@ -55,7 +55,21 @@ test('an acknowledgement is processed before a backlog of SMS', async () => {
   const harness = await createServiceHarness();
   await harness.addSource();
   const alarmId = await harness.receiveSms();
-  for (let index = 0; index < 100; index++) harness.phone.receiveSms({ sender: SENDER, body: '' });
+  for (let index = 0; index < 100; index++)
+    harness.phone.receiveSms({ sender: SOURCE_NUMBER, body: '' });
   await harness.services.alarms.acknowledgeAlarms([alarmId], 'alarm_screen');
   expect(harness.getPhoneState().pendingSms.length).toBeGreaterThan(95);
+});
+
+test('a backlog of SMS renders its first and its last alarm only', async () => {
+  const harness = await createServiceHarness();
+  await harness.addSource();
+  const renderedCounts = new Set<number>();
+  harness.services.store.subscribe(({ soundingAlarms }) =>
+    renderedCounts.add(soundingAlarms.length),
+  );
+  for (let index = 0; index < 100; index++)
+    harness.phone.receiveSms({ sender: SOURCE_NUMBER, body: '' });
+  await harness.clock.advance(0);
+  expect([...renderedCounts]).toEqual([1, 100]);
 });

@@ -32,6 +32,8 @@ export interface Device {
   createId(): string;
   exportStorage: ExportStorage;
   followUpNotifier: FollowUpNotifier;
+  /** Differs after each reboot. */
+  getBootId(): string;
   keepAwake: KeepAwake;
   localization: Localization;
   logger: Logger;

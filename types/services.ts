@@ -65,7 +65,7 @@ export interface HistoryService {
   getRecentAlarms(sourceId: string): Promise<Alarm[]>;
   /** The source's latest `RECENT_SMS_COUNT` ignored SMS, newest first. */
   getIgnoredSms(sourceId: string): Promise<IgnoredSms[]>;
-  /** Deletes every ignored SMS and every alarm that is not sounding. */
+  /** Deletes every ignored SMS and every alarm that neither sounds nor has a reply in flight. */
   clearHistory(): Promise<void>;
   /** Writes and shares the CSV, and resolves with its row count. Shares nothing for 0 rows. */
   exportHistory(onProgress: (progress: ExportProgress) => void): Promise<number>;
@@ -84,6 +84,11 @@ export interface SettingsService {
   countExpiredAlarms(retentionDays: number): Promise<number>;
   /** Stores the period, then deletes what is older. */
   setRetentionDays(retentionDays: number | null): Promise<void>;
+  /**
+   * Call when the app opens; an SMS also triggers it. A boot or a clock change does not, because
+   * a clock that is briefly wrong would delete the history.
+   */
+  requestDailySweep(): void;
 }
 
 export interface Services {

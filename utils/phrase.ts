@@ -6,9 +6,13 @@ const WORD_CHARACTER = /[\p{L}\p{N}\p{M}]/u;
 const UNSPACED_SCRIPT =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\u30FC]/u;
 
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
+
 /** Returns `text` in NFC, trimmed, without invisible characters and with single spaces. */
 export function normalizeText(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  return removeInvisibleCharacters(text).normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Uppercase is the common form because it also equates "ß" with "ss" and both Greek sigmas. */
@@ -38,16 +42,31 @@ function isInsideWord(text: string, index: number): boolean {
   );
 }
 
+/** Like `isInsideWord`, but a tag such as "NOT_OK" and a number such as "1.5" are one word. */
+export function isInsideToken(text: string, index: number): boolean {
+  const before = text.slice(Math.max(0, index - 2), index);
+  const after = text.slice(index, index + 2);
+  // Connectors are replaced with a word character of the same length.
+  const joinedText = (before + after)
+    .replaceAll('_', '0')
+    .replace(/(\d)[.,](?=\d)/g, (_match, digit: string) => `${digit}0`);
+  return isInsideWord(joinedText, before.length);
+}
+
 /**
  * Returns the index after the first whole-word occurrence of `foldedPhrase` in `foldedText`, or
  * null. Both arguments are results of `foldText`. An empty phrase never occurs.
  */
-export function findPhraseEnd(foldedText: string, foldedPhrase: string): number | null {
+export function findPhraseEnd(
+  foldedText: string,
+  foldedPhrase: string,
+  isInside: (text: string, index: number) => boolean = isInsideWord,
+): number | null {
   if (foldedPhrase === '') return null;
   let startIndex = foldedText.indexOf(foldedPhrase);
   while (startIndex !== -1) {
     const endIndex = startIndex + foldedPhrase.length;
-    if (!isInsideWord(foldedText, startIndex) && !isInsideWord(foldedText, endIndex)) {
+    if (!isInside(foldedText, startIndex) && !isInside(foldedText, endIndex)) {
       return endIndex;
     }
     startIndex = foldedText.indexOf(foldedPhrase, startIndex + 1);

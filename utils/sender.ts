@@ -1,10 +1,10 @@
 import { parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
+import { removeInvisibleCharacters } from './phrase';
+
 /** Matches any run of characters in a sender pattern. */
 export const WILDCARD = '*';
 
-/** Zero-width characters and direction marks, which arrive with pasted text. */
-const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 /** ASCII, full-width, Arabic-Indic and Persian digits, with the separators used between them. */
 const NUMBER_SYNTAX =
@@ -15,7 +15,7 @@ const BRACKETED_TRUNK_PREFIX = /^([\s([]*(?:[+\uFF0B]|00)[\s(]*\d{1,3}[\s).-]*)\
 
 /** Removes invisible characters, collapses whitespace, and turns typographic dashes into "-". */
 export function cleanSender(sender: string): string {
-  return sender.replace(INVISIBLE_CHARACTERS, '').replace(DASHES, '-').replace(/\s+/g, ' ').trim();
+  return removeInvisibleCharacters(sender).replace(DASHES, '-').replace(/\s+/g, ' ').trim();
 }
 
 /** Returns the digits of `sender`, after a "+" if it has one, or null if it is not a number. */

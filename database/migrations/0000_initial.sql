@@ -1,5 +1,5 @@
 CREATE TABLE `alarms` (
-	`sequence` integer PRIMARY KEY NOT NULL,
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
 	`kind` text NOT NULL,
 	`source_id` text,
@@ -38,6 +38,12 @@ CREATE INDEX `alarms_active` ON `alarms` (`sequence`) WHERE state = 'sounding' O
 CREATE INDEX `alarms_open` ON `alarms` (`sequence`) WHERE ack_at IS NULL;--> statement-breakpoint
 CREATE INDEX `alarms_acknowledged` ON `alarms` (`sequence`) WHERE ack_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `alarms_retention` ON `alarms` (`received_at`) WHERE ack_at IS NOT NULL;--> statement-breakpoint
+CREATE TABLE `boot_record` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`boot_id` text NOT NULL,
+	`boot_time` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `ignored_sms` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { BUNDLED_SOUND_IDS } from '@/config/sounds';
 import { DEFAULT_SOURCE_VALUES } from '@/config/source-defaults';
-import { ACK_NUMBER } from '@/test/support/service-harness';
+import { ACK_NUMBER } from '@/test/support/plant-source';
 import type { SourceValues } from '@/types/source';
 
 export const IGNORED_PHRASE = 'already confirmed';
@@ -44,6 +44,7 @@ function createSourceArbitrary(slotIndex: number): fc.Arbitrary<SourceValues> {
 
 const slotIndex = fc.nat(SENDER_SLOTS.length - 1);
 const alarmIndex = fc.nat(7);
+const clockOffsetMs = fc.constantFrom(3_600_007, -3_600_011);
 const durationMs = fc.constantFrom(1000, 9000, 10_000, 30_000, 60_000, 400_000);
 
 /** Returns the generator of each command's arguments, with its relative frequency. */
@@ -70,8 +71,8 @@ export const COMMAND_ARGUMENTS = {
   deleteAlarm: { weight: 1, arbitrary: fc.tuple(alarmIndex) },
   clearHistory: { weight: 1, arbitrary: fc.tuple() },
   advanceTime: { weight: 5, arbitrary: fc.tuple(durationMs) },
-  changeClock: { weight: 1, arbitrary: fc.tuple(fc.constantFrom(3_600_007, -3_600_011)) },
-  restartProcess: { weight: 2, arbitrary: fc.tuple() },
+  changeClock: { weight: 1, arbitrary: fc.tuple(clockOffsetMs) },
+  restartProcess: { weight: 2, arbitrary: fc.tuple(fc.oneof(fc.constant(0), clockOffsetMs)) },
   rebootPhone: { weight: 1, arbitrary: fc.tuple(durationMs) },
   setConditions: {
     weight: 3,

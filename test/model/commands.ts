@@ -46,6 +46,10 @@ export function createCommands(harness: ServiceHarness, model: Model) {
     for (const alarm of model.alarms) alarm.expectedReplyCount = countSendAttempts(harness, alarm);
   }
 
+  function changeClock(offsetMs: number): void {
+    harness.clock.setTime(harness.clock.getTime() + offsetMs);
+  }
+
   return {
     async saveSource(slotIndex: number, values: SourceValues) {
       const previous = model.sources[slotIndex];
@@ -121,8 +125,11 @@ export function createCommands(harness: ServiceHarness, model: Model) {
     },
 
     async clearHistory() {
+      const storedAlarms = await readStoredAlarms(harness);
       await harness.services.history.clearHistory();
-      for (const alarm of model.alarms) alarm.isDeleted ||= alarm.phase !== 'sounding';
+      getVisibleAlarms(model).forEach((alarm, index) => {
+        alarm.isDeleted = alarm.phase !== 'sounding' && !storedAlarms[index].isReplyInFlight;
+      });
     },
 
     async advanceTime(durationMs: number) {
@@ -130,11 +137,12 @@ export function createCommands(harness: ServiceHarness, model: Model) {
       advanceModel(model, durationMs);
     },
 
-    changeClock: (offsetMs: number) => harness.clock.setTime(harness.clock.getTime() + offsetMs),
+    changeClock,
 
-    async restartProcess() {
+    async restartProcess(clockOffsetMs: number) {
       harness.killProcess();
       dropQueuedReplies();
+      if (clockOffsetMs !== 0) changeClock(clockOffsetMs);
       await harness.services.start();
     },
 

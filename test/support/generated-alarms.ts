@@ -11,7 +11,8 @@ import type { Alarm } from '@/types/alarm';
 import type { Source } from '@/types/source';
 import type { SqlDriver } from '@/types/sql-driver';
 
-import { SENDER, SOURCE_VALUES, START_TIME } from './service-harness';
+import { PLANT_SOURCE, SOURCE_NUMBER } from './plant-source';
+import { START_TIME } from './service-harness';
 
 const ALARM_INTERVAL_MS = 600_000;
 const BATCH_SIZE = 500;
@@ -54,12 +55,12 @@ export async function insertGeneratedAlarms(
       id: `generated-${index}`,
       kind: 'sms' as const,
       sourceId: source?.id ?? null,
-      sender: source?.normalizedNumber ?? SENDER,
+      sender: source?.normalizedNumber ?? SOURCE_NUMBER,
       body,
       subscriptionId: 1,
       receivedAt,
     };
-    return closeAlarm(createAlarm(origin, source ?? SOURCE_VALUES, receivedAt), getOutcome(index));
+    return closeAlarm(createAlarm(origin, source ?? PLANT_SOURCE, receivedAt), getOutcome(index));
   });
   for (let offset = 0; offset < alarmCount; offset += BATCH_SIZE) {
     await database.alarms.upsertAlarms(alarms.slice(offset, offset + BATCH_SIZE));

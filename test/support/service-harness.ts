@@ -1,4 +1,3 @@
-import { DEFAULT_SOURCE_VALUES } from '@/config/source-defaults';
 import { createFakeClock } from '@/dev/fakes/fake-clock';
 import { createFakePhone } from '@/dev/fakes/fake-phone';
 import { getTranslator } from '@/locales/i18n';
@@ -8,17 +7,10 @@ import type { Services } from '@/types/services';
 import type { SourceValues } from '@/types/source';
 
 import { type CallInterceptor, interceptDevice, interceptDriver } from './call-interceptor';
+import { PLANT_SOURCE, SOURCE_NUMBER } from './plant-source';
 import { createSqlJsDriver } from './sql-js-driver';
 
 export const START_TIME = Date.UTC(2027, 0, 11, 3, 12);
-export const SENDER = '+46701234567';
-export const ACK_NUMBER = '+46709999999';
-export const SOURCE_VALUES: SourceValues = {
-  ...DEFAULT_SOURCE_VALUES,
-  label: 'Plant',
-  phoneNumber: SENDER,
-  durationSec: 30,
-};
 
 export type ServiceHarness = Awaited<ReturnType<typeof createServiceHarness>>;
 
@@ -89,10 +81,18 @@ export async function createServiceHarness() {
       interceptor = nextInterceptor;
     },
 
-    /** Makes every call named `callName` reject. */
-    failCalls(callName: string): void {
+    /** Makes the next `callCount` calls named `callName` reject. */
+    failCalls(callName: string, callCount = Infinity): void {
       interceptor = (name, call) =>
-        name === callName ? Promise.reject(new Error(`${name} failed`)) : call();
+        name === callName && callCount-- > 0 ? Promise.reject(new Error(`${name} failed`)) : call();
+    },
+
+    delayCalls(callName: string, delayMs: number): void {
+      interceptor = async (name, call) => {
+        if (name === callName)
+          await new Promise<void>((resolve) => clock.startTimer(resolve, delayMs));
+        return call();
+      };
     },
 
     /** Turns the phone off, runs `whileOff`, and boots it. */
@@ -105,11 +105,11 @@ export async function createServiceHarness() {
     },
 
     addSource(values: Partial<SourceValues> = {}) {
-      return settleAfter(getServices().sources.saveSource(null, { ...SOURCE_VALUES, ...values }));
+      return settleAfter(getServices().sources.saveSource(null, { ...PLANT_SOURCE, ...values }));
     },
 
     /** Returns the ID of the queue entry, or an empty string if the phone dropped the SMS. */
-    receiveSms(body = 'Pump 3 fault', sender = SENDER): Promise<string> {
+    receiveSms(body = 'Pump 3 fault', sender = SOURCE_NUMBER): Promise<string> {
       return settleAfter(phone.receiveSms({ sender, body })?.id ?? '');
     },
 
