@@ -25,6 +25,8 @@ export function createStatePublisher(context: ServiceContext) {
 
     /** Call after the flush, because the screens then read the database. */
     publishWrites(): void {
+      // Deferred during startup, so that no follow-up notification precedes the first sound.
+      if (store.getState().status !== 'ready') return;
       store.setState({ unsavedAlarmCount: alarmCache.getUnsavedAlarms().length });
       const changedStates = alarmCache.takeChangedStates();
       if (changedStates.length > 0) context.publishHistoryChange(changedStates);

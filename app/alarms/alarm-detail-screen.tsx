@@ -1,5 +1,5 @@
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
-import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
+import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { useTranslation } from 'react-i18next';
 
@@ -62,7 +62,7 @@ export function AlarmDetailScreen({ route, navigation }: RootScreenProps<'AlarmD
     return (
       <Button
         label={t(isReplyInFlight(alarm) ? 'alarms.status.sending' : 'alarms.detail.retry')}
-        icon={Refresh}
+        icon={Refresh2}
         isLoading={retryReply.isRunning || isReplyInFlight(alarm)}
         onPress={retryReply.run}
       />

@@ -1,8 +1,8 @@
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
-import Message from 'iconsax-react-nativejs/dist/esm/Message';
 import Mobile from 'iconsax-react-nativejs/dist/esm/Mobile';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
+import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,7 +18,7 @@ import { GuidanceRow } from './guidance-row';
 const TOPICS = [
   { id: 'restart', icon: Mobile },
   { id: 'force_stop', icon: CloseCircle },
-  { id: 'rcs', icon: Message },
+  { id: 'rcs', icon: Sms },
   { id: 'private_space', icon: Lock },
 ] as const;
 

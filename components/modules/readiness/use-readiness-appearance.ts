@@ -1,5 +1,5 @@
+import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import ShieldCross from 'iconsax-react-nativejs/dist/esm/ShieldCross';
-import ShieldSearch from 'iconsax-react-nativejs/dist/esm/ShieldSearch';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
 import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ export function useReadinessAppearance(): ReadinessAppearance {
 
   switch (readiness.status) {
     case 'loading':
-      return { tone: 'neutral', icon: ShieldSearch, label: t('readiness.status.loading') };
+      return { tone: 'neutral', icon: InfoCircle, label: t('readiness.status.loading') };
     case 'unknown':
       return { tone: 'warning', icon: Warning2, label: t('readiness.status.unknown') };
     case 'not_listening':

@@ -1,4 +1,4 @@
-import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/common/list-row';
@@ -44,7 +44,7 @@ export function DurationSheet({
           ))}
         </RowGroup>
         <ListRow
-          icon={Edit2}
+          icon={Timer1}
           title={t('sources.duration.custom')}
           value={isCustom ? formatDuration(durationSec) : undefined}
           onPress={() => {

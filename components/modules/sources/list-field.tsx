@@ -1,5 +1,5 @@
 import { useField } from 'formik';
-import AddCircle from 'iconsax-react-nativejs/dist/esm/AddCircle';
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -72,7 +72,7 @@ export function ListField({ path, rules, addLabel, ...fieldProps }: ListFieldPro
         onSubmitEditing={addDraft}
         trailing={
           <IconButton
-            icon={AddCircle}
+            icon={Add}
             label={addLabel}
             variant="plain"
             iconSize={26}
