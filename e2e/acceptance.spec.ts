@@ -159,7 +159,7 @@ test('12. Delete a source', async ({ app }) => {
   await app.openTab('Sources');
   await swipeLeft(app.getButton(/Plant/));
   await app.press('Delete');
-  await app.confirmSheet('Delete');
+  await app.pressInSheet('Delete');
 
   await expect(app.getButton('Add your first number')).toBeVisible();
   await app.openTab('Alarms');

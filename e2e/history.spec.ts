@@ -24,7 +24,7 @@ test('Acknowledge all states the reply count and sends each reply', async ({ app
   await app.selectOption(/^Open/);
   await app.press('Acknowledge all');
   await expect(app.getText('This sends 2 replies by SMS, one at a time.')).toBeVisible();
-  await app.confirmSheet('Acknowledge');
+  await app.pressInSheet('Acknowledge');
 
   await expect(app.getText('No open alarms')).toBeVisible();
   await app.expectSentBodies().toHaveLength(2);

@@ -21,7 +21,7 @@ export const ALARM_LIST_SCENARIOS: Scenarios = {
     await capture('alarms-open-sounding');
     await app.press('Acknowledge all');
     await capture('alarms-acknowledge-all');
-    await app.confirmSheet('Acknowledge');
+    await app.pressInSheet('Acknowledge');
     await app.getText('No open alarms').waitFor();
     await capture('alarms-empty-filter');
     await app.selectOption(/^All/);
@@ -83,7 +83,7 @@ export const ALARM_LIST_SCENARIOS: Scenarios = {
     await app.acknowledgeAlarm();
     await app.openSourceEditor('Plant');
     await app.press('Delete source');
-    await app.confirmSheet('Delete');
+    await app.pressInSheet('Delete');
     await app.getText('Source deleted').waitFor();
     await phone.reloadApp();
     await app.getAlarmRows('Acknowledged with SMS').tap();

@@ -50,7 +50,7 @@ export const SETTINGS_SCENARIOS: Scenarios = {
     await app.selectOption('30 days');
     await app.getText(/^Delete \d+ alarms/).waitFor();
     await capture('settings-retention-confirmation');
-    await app.confirmSheet('Cancel');
+    await app.pressInSheet('Cancel');
     await phone.page.evaluate(() => {
       window.simulator.phone.device.exportStorage.createFile = async () => ({
         append: async () => {},

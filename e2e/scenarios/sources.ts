@@ -10,7 +10,7 @@ export const SOURCE_SCENARIOS: Scenarios = {
     await capture('sources-swiped');
     await app.press('Delete');
     await capture('sources-delete');
-    await app.confirmSheet('Cancel');
+    await app.pressInSheet('Cancel');
     await phone.setConditions({ permissions: { do_not_disturb: 'denied' } });
     await app.press('Add source');
     await capture('editor-new');
@@ -18,12 +18,12 @@ export const SOURCE_SCENARIOS: Scenarios = {
     await app.press('Save');
     await capture('editor-errors');
     await app.press(/^Sound/);
-    await app.press('Play Siren');
+    await app.pressInSheet('Play Siren');
     await capture('editor-sound');
-    await app.confirmSheet('Done');
+    await app.pressInSheet('Done');
     await app.press(/^Duration/);
     await capture('editor-duration');
-    await app.confirmSheet('Custom');
+    await app.pressInSheet('Custom');
     await app.getField('Minutes').waitFor();
     await capture('editor-custom-duration');
     await app.press('Done');

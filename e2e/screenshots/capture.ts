@@ -76,7 +76,7 @@ test('simulator', { tag: '@themes-only' }, async ({ page, phone }) => {
   await phone.openApp('samples');
   await phone.setConditions({ isLocked: true, permissions: { full_screen_intent: 'denied' } });
   await phone.receiveSms(SAMPLE_SMS.sender, SAMPLE_SMS.body);
-  await phone.notifications.getByRole('article').waitFor();
+  await phone.notifications.getByText(SAMPLE_SMS.body).waitFor();
   await captureVariants(phone, 'simulator-lock-screen');
   await phone.setConditions({ isLocked: false, permissions: { full_screen_intent: 'granted' } });
   await captureVariants(phone, 'simulator-heads-up');

@@ -5,9 +5,17 @@ import { PLANT_SOURCE, SOURCE_NUMBER } from '@/test/support/plant-source';
 import type { SourceValues } from '@/types/source';
 
 import { holdButton } from './gestures';
+import { waitForStableLayout } from './layout';
 import type { PhoneDriver } from './phone-driver';
 
 type Name = string | RegExp;
+
+/** Playwright's own check spans two frames, so it can tap the wrong row of an opening sheet. */
+async function tapWhenStable(target: Locator): Promise<void> {
+  await target.waitFor();
+  await waitForStableLayout(target.page());
+  await target.tap();
+}
 
 /** Finds and operates the app's controls by role and name, as TalkBack does. */
 export function createAppActions(phone: PhoneDriver) {
@@ -44,8 +52,9 @@ export function createAppActions(phone: PhoneDriver) {
     /** A row's name is "<label>, <status>, <time>, <body>, <sender>". */
     getAlarmRows: (status = '') => getButton(new RegExp(`^[^,]+, ${status}[^,]*, \\d\\d:\\d\\d, `)),
     press: (name: Name) => getButton(name).tap(),
-    confirmSheet: (name: Name) => app.getByRole('dialog').getByRole('button', { name }).tap(),
-    selectOption: (name: Name) => app.getByRole('radio', { name }).tap(),
+    pressInSheet: (name: Name) =>
+      tapWhenStable(app.getByRole('dialog').getByRole('button', { name })),
+    selectOption: (name: Name) => tapWhenStable(app.getByRole('radio', { name })),
     toggleSwitch: (name: Name) => app.getByRole('switch', { name, exact: true }).tap(),
 
     /** Opens an empty app that has `PLANT_SOURCE` with `values`. */

@@ -2,6 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import { HOLD_DURATION_MS } from '@/config/limits';
 
+import { waitForStableLayout } from './layout';
+
 const SWIPE_DISTANCE_PX = 160;
 const SWIPE_STEP_COUNT = 8;
 const FLING_TIMEOUT_MS = 200;
@@ -52,4 +54,5 @@ export async function swipeLeft(row: Locator): Promise<void> {
   // A release in motion starts a fling, and Chromium drops the tap that interrupts a fling.
   await waitInPage(page, FLING_TIMEOUT_MS);
   await release();
+  await waitForStableLayout(page);
 }

@@ -2,23 +2,23 @@ import type { Page } from '@playwright/test';
 
 import { MIN_TARGET_SIZE } from '@/config/theme';
 
-const STABLE_DURATION_MS = 250;
+/** Counted in frames, because a long frame on a busy machine is not the end of an animation. */
+const STABLE_FRAME_COUNT = 15;
 
-/** Resolves when the app's text and the positions of its elements have stopped changing. */
+/** Resolves when the app's text elements have stopped moving. */
 export async function waitForStableLayout(page: Page): Promise<void> {
-  await page.evaluate(async (stableDurationMs) => {
+  await page.evaluate(async (requiredFrameCount) => {
     let previousSnapshot = '';
-    let stableSince = performance.now();
-    while (performance.now() - stableSince < stableDurationMs) {
+    for (let frameCount = 0; frameCount < requiredFrameCount; frameCount += 1) {
       await new Promise(requestAnimationFrame);
       const snapshot = [...document.querySelectorAll('.window [dir]')]
         .map((element) => element.getBoundingClientRect())
         .map(({ left, top }) => `${Math.round(left)},${Math.round(top)}`)
         .join();
-      if (snapshot !== previousSnapshot) stableSince = performance.now();
+      if (snapshot !== previousSnapshot) frameCount = 0;
       previousSnapshot = snapshot;
     }
-  }, STABLE_DURATION_MS);
+  }, STABLE_FRAME_COUNT);
 }
 
 /** Describes each control without a role, a name or a full-size target, and each overflow. */
