@@ -84,7 +84,7 @@ export const SHADOWS = {
   floating: '0 6px 16px #1C141440',
 };
 
-export const FONTS = {
+const FONTS = {
   medium: 'Quicksand_500Medium',
   semiBold: 'Quicksand_600SemiBold',
   bold: 'Quicksand_700Bold',

@@ -4,8 +4,6 @@ import type { AlarmCache } from './alarm-cache';
 
 type EntryStatus = 'awaiting_sound' | 'presented' | 'watchdog_suspended';
 
-export type SmsConfirmations = ReturnType<typeof createSmsConfirmations>;
-
 /**
  * Removes a pending queue entry once its alarm is both presented and stored. Until it is
  * presented the native watchdog covers it; until it is stored a restart replays it.

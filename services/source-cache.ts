@@ -4,8 +4,6 @@ import type { Logger } from '@/types/system-device';
 
 import { createSourceMatcher } from './sender-matching';
 
-export type SourceCache = ReturnType<typeof createSourceCache>;
-
 /** Holds every source in memory, so that matching an SMS needs no query. */
 export function createSourceCache(database: Database, logger: Logger) {
   const dirtySourceIds = new Set<string>();
