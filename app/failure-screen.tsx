@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/empty-state';
 import { Screen } from '@/components/common/screen';
 
-import { AlarmNotices } from './navigation/alarm-notices';
-
 interface FailureScreenProps {
   cause: 'databaseError' | 'renderError';
   isRetrying?: boolean;
@@ -15,7 +13,7 @@ interface FailureScreenProps {
 export function FailureScreen({ cause, isRetrying, onRetry }: FailureScreenProps) {
   const { t } = useTranslation();
   return (
-    <Screen header={<AlarmNotices />}>
+    <Screen>
       <EmptyState
         icon={Danger}
         title={t(`common.${cause}.title`)}

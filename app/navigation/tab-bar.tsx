@@ -5,6 +5,7 @@ import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AlarmNotices } from '@/components/common/alarm-notices';
 import { Icon, type IconGlyph } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -14,8 +15,6 @@ import { useOpenAlarmCount } from '@/hooks/use-open-alarm-count';
 import { useTheme } from '@/hooks/use-theme';
 import type { TabParamList } from '@/types/navigation';
 import { formatCount } from '@/utils/alarm-text';
-
-import { AlarmNotices } from './alarm-notices';
 
 const TAB_ICONS: Record<keyof TabParamList, IconGlyph> = {
   Alarms: Notification,

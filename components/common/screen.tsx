@@ -10,6 +10,8 @@ import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SCREEN_PADDING } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+import { AlarmNotices } from './alarm-notices';
+
 /** Space between the caret and the footer, which keeps a field's error visible. */
 const CARET_MARGIN = 56;
 
@@ -29,6 +31,7 @@ export function Screen({ header, footer, scrollRef, children }: ScreenProps) {
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
       {header}
+      <AlarmNotices />
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + CARET_MARGIN}

@@ -23,6 +23,13 @@ test.each(['Alarms', 'Sources', 'Settings'])(
   },
 );
 
+test('a screen without the tab bar leads back to the sounding alarm', async () => {
+  const app = await renderDismissedAlarm();
+  await app.press(/^Ready/);
+  await app.press(/Alarm sounding/);
+  expect(screen.getByText('Sound stops in')).toBeOnTheScreen();
+});
+
 test('the Alarms tab announces the number of open alarms', async () => {
   await renderDismissedAlarm();
   expect(screen.getByHintText('1 open alarm')).toBeOnTheScreen();

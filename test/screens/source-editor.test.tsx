@@ -185,6 +185,14 @@ describe('Test alarm', () => {
     expect(app.phone.store.getState().playback).toMatchObject({ vibrate: false });
   });
 
+  it('can be reopened from the editor after Dismiss screen', async () => {
+    const app = await openNewSource();
+    await app.press('Test alarm');
+    await app.press('Dismiss screen');
+    await app.press(/Alarm sounding/);
+    expect(screen.getByText('TEST alarm')).toBeOnTheScreen();
+  });
+
   it('sounds while the duration is not a number', async () => {
     const app = await openNewSource();
     await app.press(/^Duration/);

@@ -3,7 +3,6 @@ import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/common/banner';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -13,6 +12,8 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useServiceState } from '@/hooks/use-service-state';
 import { useTheme } from '@/hooks/use-theme';
 import { useRuntime } from '@/providers/runtime-context';
+
+import { Banner } from './banner';
 
 /** Full-width bars for unsaved alarms and for the way back to the alarm screen. */
 export function AlarmNotices() {
