@@ -8,8 +8,8 @@ import { SCREEN_PADDING, SHADOWS } from '@/config/theme';
 
 import { Banner } from './banner';
 
-/** A toast appears below the header, so that it never covers the back button. */
-const HEADER_HEIGHT = 68;
+/** A toast lies over the header, where it hides no field, row or footer action. */
+const TOP_MARGIN = 8;
 
 type ToastContentProps = ToastConfigParams<unknown>;
 
@@ -22,7 +22,7 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + HEADER_HEIGHT}
+      topOffset={insets.top + TOP_MARGIN}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 200 }}
     />
   );
@@ -46,6 +46,7 @@ function ToastContent({ type, text1: message, isVisible }: ToastContentProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'stretch', paddingHorizontal: SCREEN_PADDING },
-  toast: { boxShadow: SHADOWS.floating },
+  // Touches pass through to the header's buttons.
+  container: { alignSelf: 'stretch', paddingHorizontal: SCREEN_PADDING, pointerEvents: 'none' },
+  toast: { minHeight: 56, alignContent: 'center', boxShadow: SHADOWS.floating },
 });
