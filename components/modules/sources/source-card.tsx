@@ -1,7 +1,7 @@
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SwipeCard } from '@/components/common/swipe-card';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -15,6 +15,9 @@ import { isWordCharacter, normalizeText } from '@/utils/phrase';
 import { formatSender, parseNumber } from '@/utils/sender';
 
 import { SourceTags } from './source-tags';
+
+/** Above this font scale, a phone number does not fit between the tile and the switch. */
+const MAX_INLINE_FONT_SCALE = 1.15;
 
 interface SourceCardProps {
   source: Source;
@@ -36,6 +39,12 @@ export const SourceCard = memo(function SourceCard({ source, onEdit, onDelete }:
     t('sources.list.toggleFailed'),
   );
   const isNumber = parseNumber(source.phoneNumber) !== null;
+  const isSenderInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const sender = (
+    <Text variant="small" color="secondaryText">
+      {isNumber ? formatSender(source.normalizedNumber) : source.phoneNumber}
+    </Text>
+  );
 
   return (
     <SwipeCard
@@ -66,11 +75,10 @@ export const SourceCard = memo(function SourceCard({ source, onEdit, onDelete }:
           <Text variant="bodyBold" android_hyphenationFrequency="normal">
             {source.label}
           </Text>
-          <Text variant="small" color="secondaryText">
-            {isNumber ? formatSender(source.normalizedNumber) : source.phoneNumber}
-          </Text>
+          {isSenderInline && sender}
         </View>
       </View>
+      {!isSenderInline && sender}
       <SourceTags source={source} />
     </SwipeCard>
   );
