@@ -161,12 +161,19 @@ describe('CSV export', () => {
 });
 
 describe('Clear history', () => {
-  it('states what is kept before deleting anything', async () => {
+  it('states what is kept', async () => {
     const app = await openSettings(1);
 
     await app.press('Clear history');
 
-    expect(screen.getByText(/Sounding alarms, sources and settings are kept/)).toBeOnTheScreen();
+    expect(screen.getByText(/sounding or sending a reply are kept/)).toBeOnTheScreen();
+  });
+
+  it('deletes nothing before the confirmation', async () => {
+    const app = await openSettings(1);
+
+    await app.press('Clear history');
+
     expect(await countAlarms(app)).toBe(1);
   });
 
