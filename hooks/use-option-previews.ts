@@ -8,6 +8,9 @@ import type { BodyFilter, ReplyTemplate } from '@/types/source';
 
 import { useHistoryQuery } from './use-history-query';
 
+/** Matches a quote or a list separator, but not a decimal comma. */
+const LIST_PUNCTUATION = /["“”„«»;]|,(?!\d)/;
+
 /** A new source has an empty history. */
 function useSourceHistory() {
   const { sourceId } = useSourceEditor();
@@ -30,6 +33,10 @@ export function useFilterPreview(bodyFilter: BodyFilter) {
     /** A required phrase that contains an ignored one, and therefore never causes an alarm. */
     blockedPhrase: requiredPhrases.find(
       (phrase) => !isBodyAccepted(phrase, { requiredPhrases: [], ignoredPhrases }),
+    ),
+    /** A phrase that looks quoted or like several phrases; the filter matches it literally. */
+    punctuatedPhrase: [...requiredPhrases, ...ignoredPhrases].find((phrase) =>
+      LIST_PUNCTUATION.test(phrase),
     ),
     status,
     retry,

@@ -18,8 +18,15 @@ const HIDDEN_ALARM_LINE_COUNT = 3;
 export function BodyFilterScreen() {
   const { t } = useTranslation();
   const { bodyFilter } = useFormikContext<SourceValues>().values;
-  const { status, retry, blockedPhrase, hiddenAlarms, recentAlarmCount, ignoredSms } =
-    useFilterPreview(bodyFilter);
+  const {
+    status,
+    retry,
+    blockedPhrase,
+    punctuatedPhrase,
+    hiddenAlarms,
+    recentAlarmCount,
+    ignoredSms,
+  } = useFilterPreview(bodyFilter);
 
   return (
     <OptionScreen
@@ -43,6 +50,12 @@ export function BodyFilterScreen() {
         placeholder={t('sourceOptions.filter.placeholder')}
         icon={Notification}
       />
+      {punctuatedPhrase !== undefined && (
+        <Banner
+          tone="warning"
+          message={t('sourceOptions.filter.punctuationWarning', { phrase: punctuatedPhrase })}
+        />
+      )}
       {bodyFilter.requiredPhrases.length > 0 && (
         <Banner
           tone="warning"

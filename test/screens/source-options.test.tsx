@@ -80,6 +80,21 @@ describe('Text filter', () => {
     expect(screen.getByText(/“test failed” will never ring/)).toBeOnTheScreen();
   });
 
+  it.each(['critical, fire', 'critical;fire', '"critical"'])(
+    'warns that the punctuation in %j is literal',
+    async (phrase) => {
+      const app = await openOption('Text filter');
+      await app.fillField('Ring only if it contains', phrase);
+      expect(screen.getByText(/ is one phrase/)).toBeOnTheScreen();
+    },
+  );
+
+  it('does not warn of a decimal comma', async () => {
+    const app = await openOption('Text filter');
+    await app.fillField(IGNORED_LABEL, '1,5 bar');
+    expect(screen.queryByText(/ is one phrase/)).toBeNull();
+  });
+
   it('retries a failed history query', async () => {
     const app = await openSavedSource();
     jest.spyOn(app.services.history, 'getIgnoredSms').mockRejectedValueOnce(new Error('read'));
