@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/banner';
+import { PermissionWarning } from '@/components/modules/permissions/permission-warning';
 import { MAX_REPLY_ATTEMPTS } from '@/config/limits';
-import { usePermissions } from '@/hooks/use-readiness';
-import { useReadinessFix } from '@/hooks/use-readiness-fix';
 import type { Alarm } from '@/types/alarm';
 import { canRetryReply, isAlarmOpen } from '@/utils/alarm-status';
 import { formatReplyNumber, getDisplayStatus } from '@/utils/alarm-text';
@@ -11,8 +10,6 @@ import { formatReplyNumber, getDisplayStatus } from '@/utils/alarm-text';
 /** Tells the user what an acknowledgement will send, or what to do when a retry cannot help. */
 export function ReplyAdvice({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation();
-  const { states } = usePermissions();
-  const openFix = useReadinessFix();
 
   if (isAlarmOpen(alarm) && alarm.replyNumber !== null) {
     const number = formatReplyNumber(alarm);
@@ -27,14 +24,5 @@ export function ReplyAdvice({ alarm }: { alarm: Alarm }) {
         : t('alarms.detail.attemptsExhausted', { total: MAX_REPLY_ATTEMPTS });
     return <Banner tone="warning" message={message} />;
   }
-  if (states === null || states.send_sms === 'granted') return null;
-
-  const label = t(states.send_sms === 'denied' ? 'permissions.grant' : 'permissions.openSettings');
-  return (
-    <Banner
-      tone="warning"
-      message={t('alarms.detail.permissionMissing')}
-      action={{ label, onPress: () => openFix({ type: 'permission', permission: 'send_sms' }) }}
-    />
-  );
+  return <PermissionWarning name="send_sms" message={t('alarms.detail.permissionMissing')} />;
 }

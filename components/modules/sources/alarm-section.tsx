@@ -12,6 +12,7 @@ import { ListRow } from '@/components/common/list-row';
 import { RowGroup } from '@/components/common/row-group';
 import { SectionHeading } from '@/components/common/section-heading';
 import { SwitchRow } from '@/components/common/switch-row';
+import { PermissionWarning } from '@/components/modules/permissions/permission-warning';
 import type { RegisterField } from '@/hooks/use-error-scroll';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { SourceValues } from '@/types/source';
@@ -20,7 +21,6 @@ import { getSoundName } from '@/utils/sound-name';
 
 import { DurationSheet } from './duration-sheet';
 import { OptionRow } from './option-row';
-import { PermissionWarning } from './permission-warning';
 import { SoundSheet } from './sound-sheet';
 
 export function AlarmSection({ registerField }: { registerField: RegisterField }) {

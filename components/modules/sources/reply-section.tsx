@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeading } from '@/components/common/section-heading';
+import { PermissionWarning } from '@/components/modules/permissions/permission-warning';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { RegisterField } from '@/hooks/use-error-scroll';
@@ -15,7 +16,6 @@ import { parseNumber } from '@/utils/sender';
 
 import { FormTextField } from './form-text-field';
 import { OptionRow } from './option-row';
-import { PermissionWarning } from './permission-warning';
 
 export function ReplySection({ registerField }: { registerField: RegisterField }) {
   const { t } = useTranslation();
