@@ -57,7 +57,7 @@ export function AlarmScreen({ onClose }: { onClose(): void }) {
   if (alarm === undefined && status !== 'failed') {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         size="large"
         color={ALARM_COLORS.text}
         style={styles.loading}

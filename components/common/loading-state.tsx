@@ -8,7 +8,8 @@ export function LoadingState() {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      // The native indicator ignores `aria-label`.
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={colors.primary}
       style={styles.indicator}

@@ -6,6 +6,8 @@ import { Text } from '@/components/ui/text';
 import { MIN_TARGET_SIZE, RADII, TEXT_VARIANTS } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+import { FieldError } from './field-error';
+
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Omits the visible label; `label` remains the accessible name. */
@@ -61,13 +63,7 @@ export function TextField({
         </View>
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {error ? (
-        <View accessible role="alert" aria-live="polite">
-          <Text variant="smallSemiBold" color="danger">
-            {error}
-          </Text>
-        </View>
-      ) : null}
+      <FieldError message={error} />
       {hint ? (
         <Text variant="small" color="secondaryText">
           {hint}

@@ -6,9 +6,10 @@ import { useTheme } from '@/hooks/use-theme';
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
+/** React Native's `Text` ignores `aria-live`, so a live region needs `accessibilityLiveRegion`. */
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const { colors } = useTheme();
   return (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 
 import { openSavedSource } from '@/test/support/source-editor-harness';
 
@@ -8,6 +9,12 @@ async function openSoundSheet() {
   const app = await openSavedSource();
   await app.press(/^Sound/);
   return { ...app, getPreviewUri: () => app.phone.store.getState().previewSoundUri };
+}
+
+async function startFailingPreview() {
+  const app = await openSoundSheet();
+  jest.spyOn(app.phone.device.soundPreview, 'play').mockRejectedValue(new Error('decode'));
+  await app.press('Play Pager');
 }
 
 async function enterCustomDuration(minutes: string, seconds: string) {
@@ -73,12 +80,38 @@ describe('sound', () => {
     expect(app.getPreviewUri()).toBeNull();
   });
 
-  it('reports a failed preview and resets its button', async () => {
+  it('stops the preview on the back gesture', async () => {
     const app = await openSoundSheet();
-    jest.spyOn(app.phone.device.soundPreview, 'play').mockRejectedValue(new Error('decode'));
     await app.press('Play Pager');
+    await app.runAction(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(app.getPreviewUri()).toBeNull();
+  });
 
+  it('stops the preview when a notification opens another screen', async () => {
+    const app = await openSavedSource({}, ['Pump 3 fault']);
+    await app.press(/^Sound/);
+    await app.press('Play Pager');
+    await app.runAction(() => app.phone.pressFollowUpNotification('not_acknowledged', 'open'));
+    expect(app.phone.store.getState().previewSoundUri).toBeNull();
+  });
+
+  it('stops the preview when the app moves to the background', async () => {
+    const app = await openSoundSheet();
+    const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+    await app.press('Play Pager');
+    await app.runAction(() => {
+      for (const [, listener] of addEventListener.mock.calls) listener('background');
+    });
+    expect(app.getPreviewUri()).toBeNull();
+  });
+
+  it('reports a failed preview', async () => {
+    await startFailingPreview();
     expect(screen.getByText(/couldn’t be played/)).toBeOnTheScreen();
+  });
+
+  it('resets the button of a failed preview', async () => {
+    await startFailingPreview();
     expect(screen.getByRole('button', { name: 'Play Pager' })).toBeOnTheScreen();
   });
 });
@@ -101,6 +134,15 @@ describe('duration', () => {
     await app.press('Done');
     await app.press('Save');
     expect(app.getSources()).toMatchObject([{ durationSec }]);
+  });
+
+  it('shows its error in a live region', async () => {
+    const app = await enterCustomDuration('61', '0');
+    await app.press('Done');
+    const alert = screen.getByRole('alert', { name: /^Choose a time/ });
+    expect(alert).toHaveProp('aria-live', 'polite');
+    // Only a View passes `aria-live` to Android.
+    expect(alert.type).toBe('View');
   });
 
   it.each([

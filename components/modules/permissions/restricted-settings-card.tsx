@@ -13,7 +13,7 @@ export function RestrictedSettingsCard() {
   const openFix = useReadinessFix();
   return (
     <Card style={styles.card}>
-      <Text role="heading" aria-live="polite" variant="bodyBold">
+      <Text role="heading" accessibilityLiveRegion="polite" variant="bodyBold">
         {t('permissions.restricted.title')}
       </Text>
       <Text variant="small" color="secondaryText">

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldError } from '@/components/common/field-error';
 import { RowGroup } from '@/components/common/row-group';
 import { TextField } from '@/components/common/text-field';
 import type { IconGlyph } from '@/components/ui/icon';
@@ -16,8 +17,6 @@ import { useTheme } from '@/hooks/use-theme';
 import { cleanList, type ListRules } from '@/schema/list-rules';
 import type { SourceFieldPath } from '@/types/source-editor';
 import { normalizeText } from '@/utils/phrase';
-
-import { FieldError } from './field-error';
 
 interface ListFieldProps {
   path: SourceFieldPath;

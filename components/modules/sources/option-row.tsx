@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 
+import { FieldError } from '@/components/common/field-error';
 import { ListRow } from '@/components/common/list-row';
 import type { RowContentProps } from '@/components/common/row-content';
 import type { RegisterField } from '@/hooks/use-error-scroll';
 import { useFieldErrors } from '@/hooks/use-field-errors';
 import type { SourceValues } from '@/types/source';
-
-import { FieldError } from './field-error';
 
 interface OptionRowProps extends RowContentProps {
   /** The fields that the option edits. Their first error replaces `value`. */

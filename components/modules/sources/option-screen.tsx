@@ -4,13 +4,12 @@ import { type PropsWithChildren, useEffect, useEffectEvent, useState } from 'rea
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { FieldError } from '@/components/common/field-error';
 import { StackScreen } from '@/components/common/stack-screen';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { SourceValues } from '@/types/source';
 import type { SourceFieldPath } from '@/types/source-editor';
-
-import { FieldError } from './field-error';
 
 interface OptionScreenProps extends PropsWithChildren {
   title: string;

@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldError } from '@/components/common/field-error';
 import { SectionHeading } from '@/components/common/section-heading';
 import { TextField } from '@/components/common/text-field';
 import { Chip } from '@/components/ui/chip';
 import { useFieldErrors } from '@/hooks/use-field-errors';
 import { useFormatter } from '@/hooks/use-formatter';
 import { parseInteger } from '@/utils/parse-integer';
-
-import { FieldError } from './field-error';
 
 const UNIT_SECONDS = { hours: 3600, minutes: 60, seconds: 1 };
 

@@ -21,7 +21,7 @@ export function SmsList({ title, summary, messages, maxLineCount }: SmsListProps
   return (
     <View style={styles.list}>
       <SectionHeading>{title}</SectionHeading>
-      <Text variant="small" aria-live="polite">
+      <Text variant="small" accessibilityLiveRegion="polite">
         {summary}
       </Text>
       {messages.map(({ id, body, receivedAt }) => (
