@@ -5,20 +5,14 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  type PropsWithChildren,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import { type PropsWithChildren, useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
+import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/text';
 import { RADII, SCREEN_PADDING } from '@/config/theme';
+import { useBackGesture } from '@/hooks/use-back-gesture';
 import { useTheme } from '@/hooks/use-theme';
 import { SheetContext } from '@/providers/sheet-provider';
 
@@ -45,7 +39,7 @@ function SheetModal({ isOpen, title, onClose, children }: SheetProps) {
   const registerSheet = useContext(SheetContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isOpenRef = useRef(false);
-  const closeSheet = useEffectEvent(onClose);
+  useBackGesture(isOpen, onClose);
 
   useEffect(() => {
     if (!isOpen) return;
@@ -54,13 +48,8 @@ function SheetModal({ isOpen, title, onClose, children }: SheetProps) {
     Keyboard.dismiss();
     modal?.present();
     const unregisterSheet = registerSheet?.();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
     return () => {
       isOpenRef.current = false;
-      backSubscription.remove();
       unregisterSheet?.();
       modal?.dismiss();
     };

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -7,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextField } from '@/components/common/text-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { SCREEN_PADDING } from '@/config/theme';
+import { useBackGesture } from '@/hooks/use-back-gesture';
 import { useRuntime } from '@/providers/runtime-context';
 
 const DEBOUNCE_MS = 250;
@@ -22,6 +24,7 @@ export function SearchField({ onSearch, onClose }: SearchFieldProps) {
   const [text, setText] = useState('');
   const reportText = useEffectEvent(onSearch);
   useEffect(() => clock.startTimer(() => reportText(text.trim()), DEBOUNCE_MS), [clock, text]);
+  useBackGesture(useIsFocused(), onClose);
 
   return (
     <View style={styles.container}>
