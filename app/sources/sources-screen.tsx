@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import CallIncoming from 'iconsax-react-nativejs/dist/esm/CallIncoming';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { SourceCard } from '@/components/modules/sources/source-card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { SCREEN_PADDING, SHADOWS } from '@/config/theme';
+import { useOnIncrease } from '@/hooks/use-on-increase';
 import { useServiceState } from '@/hooks/use-service-state';
 import type { Source } from '@/types/source';
 
@@ -24,6 +25,10 @@ export function SourcesScreen() {
   const sources = useServiceState((state) => state.sources);
   // `source` outlives `isOpen`, so that the sheet keeps its title while it closes.
   const [deletion, setDeletion] = useState<{ source: Source; isOpen: boolean }>();
+
+  const listRef = useRef<FlashListRef<Source>>(null);
+  // A new source is appended, possibly below the visible cards.
+  useOnIncrease(sources.length, () => listRef.current?.scrollToEnd());
 
   const openEditor = useCallback(
     (sourceId: string | null) => navigation.navigate('SourceEditor', { sourceId }),
@@ -55,6 +60,7 @@ export function SourcesScreen() {
         </ScrollView>
       ) : (
         <FlashList
+          ref={listRef}
           data={sources}
           keyExtractor={(source) => source.id}
           renderItem={({ item }) => (

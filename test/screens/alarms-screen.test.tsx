@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
 
 import type { SourceValues } from '@/types/source';
 
@@ -51,6 +52,29 @@ test('a sounding row counts down', async () => {
   expect(screen.getByText('Sounding · 0:26')).toBeOnTheScreen();
 });
 
+test('a row leaves out the blank lines of its body', async () => {
+  await renderHistory(['ALARM\r\n\r\nPump fault']);
+  expect(screen.getByText(/^ALARM\r?\nPump fault$/, { normalizer: String })).toBeOnTheScreen();
+});
+
+describe('scroll offset', () => {
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+
+  test('returns to the top when an alarm arrives', async () => {
+    const app = await renderHistory(['Door open']);
+    scrollTo.mockClear();
+    await app.receiveSms('Pump fault');
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
+  });
+
+  test('stays when an alarm is acknowledged', async () => {
+    const app = await renderHistory(['Door open']);
+    scrollTo.mockClear();
+    await app.runAccessibilityAction(getRow('Door open'), 'swipeAction');
+    expect(scrollTo).not.toHaveBeenCalled();
+  });
+});
+
 test('the list catches up after a flood', async () => {
   const app = await renderHistory(['Door open']);
   for (let count = 1; count <= 8; count += 1) await app.receiveSms(`Fault ${count}`);
@@ -89,10 +113,30 @@ describe('search', () => {
     expect(screen.queryByText('Door open')).toBeNull();
   });
 
-  test('closing it restores the list', async () => {
+  test('says when nothing matches', async () => {
     const app = await renderHistory(['Pump fault']);
     await searchAlarms(app, 'boiler');
     expect(screen.getByText('No matching alarms')).toBeOnTheScreen();
+  });
+
+  test('closes on the back gesture', async () => {
+    const app = await renderHistory(['Pump fault']);
+    await searchAlarms(app, 'boiler');
+    await app.runAction(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(screen.getByText('Pump fault')).toBeOnTheScreen();
+  });
+
+  test('stays open when the back gesture leaves an alarm', async () => {
+    const app = await renderHistory(['Pump fault']);
+    await searchAlarms(app, 'pump');
+    await app.press(getRow('Pump fault'));
+    await app.runAction(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(screen.getByLabelText('Search alarms')).toHaveDisplayValue('pump');
+  });
+
+  test('closing it restores the list', async () => {
+    const app = await renderHistory(['Pump fault']);
+    await searchAlarms(app, 'boiler');
     await app.press('Close search');
     expect(screen.getByText('Pump fault')).toBeOnTheScreen();
   });
@@ -106,9 +150,13 @@ describe('Acknowledge all', () => {
     return app;
   }
 
-  test('states the number of replies before it sends any', async () => {
-    const app = await openConfirmation();
+  test('states the number of replies', async () => {
+    await openConfirmation();
     expect(screen.getByText(/^This sends 2 replies/)).toBeOnTheScreen();
+  });
+
+  test('sends nothing before the confirmation', async () => {
+    const app = await openConfirmation();
     expect(app.phone.store.getState().attemptedSms).toEqual([]);
   });
 

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { openSources } from '@/test/support/source-editor-harness';
 
@@ -26,6 +27,17 @@ describe('Sources screen', () => {
     }
     expect(card.getByLabelText('Override silent mode')).toBeOnTheScreen();
     expect(card.getByLabelText('Sends a reply')).toBeOnTheScreen();
+  });
+
+  it('scrolls to an added source', async () => {
+    const app = await openSources();
+    await app.addSource();
+    await app.press('Add source');
+    await app.fillField('Label', 'Cold store');
+    await app.fillField('Phone number', 'PLANT-A');
+    const scrollToEnd = jest.mocked(ScrollView.prototype.scrollToEnd).mockClear();
+    await app.press('Save');
+    expect(scrollToEnd).toHaveBeenCalled();
   });
 
   it('shows a sender name as entered', async () => {

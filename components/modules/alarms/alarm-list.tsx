@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { SectionHeading } from '@/components/common/section-heading';
 import { SCREEN_PADDING } from '@/config/theme';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useOnIncrease } from '@/hooks/use-on-increase';
 import type { Alarm } from '@/types/alarm';
 import { isAlarmOpen } from '@/utils/alarm-status';
 
@@ -32,6 +33,8 @@ export function AlarmList({ alarms, header, footer, onEndReached }: AlarmListPro
   const { formatDay } = useFormatter();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(listRef);
+  // Reveals a new alarm. Removing the first row lowers the time, and keeps the scroll offset.
+  useOnIncrease(alarms[0]?.receivedAt ?? 0, () => listRef.current?.scrollToTop());
 
   const items = useMemo(
     () =>

@@ -29,7 +29,8 @@ export const AlarmRow = memo(function AlarmRow({ alarm }: { alarm: Alarm }) {
 
   const status = getDisplayStatus(alarm);
   const time = formatTime(alarm.receivedAt);
-  const body = getDisplayedBody(alarm, t);
+  // A blank line would occupy one of the two lines of the preview.
+  const body = getDisplayedBody(alarm, t).replace(/\n\s*\n/g, '\n');
   const origin = joinDetails([
     formatSender(alarm.sender),
     alarm.kind !== 'sms' && t(`alarms.kind.${alarm.kind}`),

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
-import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import { useTranslation } from 'react-i18next';
 
@@ -8,19 +7,15 @@ import { EmptyState } from '@/components/common/empty-state';
 import { useServiceState } from '@/hooks/use-service-state';
 import type { AlarmQuery } from '@/types/alarm';
 
-const ICONS = {
-  all: Notification,
-  open: TickCircle,
-  acknowledged: Notification,
-  search: SearchNormal1,
-};
-
 export function EmptyAlarmList({ query }: { query: AlarmQuery }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasSources = useServiceState((state) => state.sources.length > 0);
   const scope = query.searchText === '' ? query.filter : 'search';
-  const props = { icon: ICONS[scope], title: t(`alarms.empty.${scope}.title`) };
+  const props = {
+    icon: scope === 'open' ? TickCircle : Notification,
+    title: t(`alarms.empty.${scope}.title`),
+  };
 
   if (scope !== 'all' || hasSources) {
     return <EmptyState {...props} message={t(`alarms.empty.${scope}.message`)} />;
