@@ -168,11 +168,16 @@ describe('countdown', () => {
     expect(holdButtonSpy).toHaveBeenCalledTimes(renderCount);
   });
 
-  test('a timed-out alarm stays readable, then closes', async () => {
+  test('a timed-out alarm stays readable', async () => {
     const app = await renderAlarm();
     await app.advanceTime(30_000);
     expect(screen.getByText('Time ran out')).toBeOnTheScreen();
     expect(screen.getByText('Pump 3 fault')).toBeOnTheScreen();
+  });
+
+  test('the screen closes after showing a timed-out alarm', async () => {
+    const app = await renderAlarm();
+    await app.advanceTime(30_000);
     await app.advanceTime(TIMED_OUT_DISPLAY_MS);
     expect(isScreenOpen(app)).toBe(false);
   });

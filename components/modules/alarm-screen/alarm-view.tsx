@@ -64,7 +64,15 @@ export function AlarmView({
                 {alarm.sourceLabel}
               </AlarmText>
               <AlarmText variant="bodySemiBold" color="secondaryText">
-                {joinDetails([formatSender(alarm.sender), formatTime(alarm.receivedAt)])}
+                {joinDetails([
+                  formatSender(alarm.sender),
+                  formatTime(alarm.receivedAt),
+                  alarm.repeatCount > 0 &&
+                    t('alarms.timeline.repeatCount', {
+                      position: alarm.repeatCount,
+                      total: alarm.maxRepeatCount,
+                    }),
+                ])}
               </AlarmText>
             </View>
             <AlarmText variant={isCompact ? 'title' : 'alarm'} isScrollable>
