@@ -5,7 +5,7 @@ import type { Alarm } from '@/types/alarm';
 import { useServiceState } from './use-service-state';
 
 export interface AlarmStack {
-  /** The alarm on screen. It remains after it stops sounding, until another takes its place. */
+  /** The alarm on screen. It remains after it stops sounding, until another replaces it. */
   alarm: Alarm | undefined;
   /** Index of `alarm` among the sounding alarms, or -1. */
   index: number;

@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-/** Holds back any navigation that removes the current route while `hasChanges` is true. */
+/** Blocks any navigation that removes the current route while `hasChanges` is true. */
 export function useDiscardGuard(hasChanges: boolean) {
   const navigation = useNavigation();
   const isBypassedRef = useRef(false);
