@@ -10,6 +10,9 @@ export const MAX_SOUND_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_REPLY_ATTEMPTS = 5;
 export const REPLY_TIMEOUT_MS = 30_000;
 
+/** From this many sounding alarms, the screens stop following each new one. */
+export const FLOOD_ALARM_COUNT = 5;
+
 export const HOLD_DURATION_MS = 1000;
 export const RESULT_DURATION_MS = 2000;
 

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { FLOOD_ALARM_COUNT } from '@/config/limits';
 import { useRuntime } from '@/providers/runtime-context';
 import { type AlarmListState, createAlarmListStore } from '@/store/alarm-list-store';
 
-const FLOOD_ALARM_COUNT = 5;
 const FLOOD_RELOAD_INTERVAL_MS = 1000;
 
 /** Follows the history. A flood throttles it, because rendering rows delays the next SMS. */

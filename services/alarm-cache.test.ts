@@ -60,6 +60,12 @@ describe('an SMS that arrives while storage is full', () => {
     expect(await harness.getAlarms()).toMatchObject([{ id: alarmId, state: 'ack_sms' }]);
   });
 
+  test('is listed below an alarm that arrives after storage is freed', async () => {
+    harness.phone.setConditions({ isStorageFull: false });
+    await harness.receiveSms('Newer');
+    expect(await harness.getAlarms()).toMatchObject([{ body: 'Newer' }, { id: alarmId }]);
+  });
+
   test('sounds again if the process dies before it is stored', async () => {
     await harness.reboot();
     expect(harness.getPhoneState().playback).not.toBeNull();

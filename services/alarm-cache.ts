@@ -49,6 +49,14 @@ export function createAlarmCache(database: Database, { clock, logger }: Device) 
     return hasFlushFailed ? [...dirtyAlarms.values()] : [];
   }
 
+  /** A failure is not logged: it is either a replay, or the next flush fails and logs it. */
+  function tryInsertAlarm(alarm: Alarm): Promise<boolean> {
+    return database.alarms.insertAlarm(alarm).then(
+      () => true,
+      () => false,
+    );
+  }
+
   function updateAlarm(previous: Alarm, next: Alarm): void {
     // Reinsertion moves an alarm that sounds again to the newest position.
     if (previous.state !== next.state) activeAlarms.delete(next.id);
@@ -86,12 +94,10 @@ export function createAlarmCache(database: Database, { clock, logger }: Device) 
     /** Has no effect when an alarm with the same ID exists, so a replay creates no duplicate. */
     async addAlarm(alarm: Alarm): Promise<void> {
       if (getCachedAlarm(alarm.id)) return;
-      try {
-        await database.alarms.insertAlarm(alarm);
-      } catch (error) {
+      // After a failed flush the alarm is written behind the older ones, which keeps their order.
+      if (hasFlushFailed || !(await tryInsertAlarm(alarm))) {
         const isReplay = await database.alarms.findAlarm(alarm.id).then(Boolean, () => false);
         if (isReplay) return;
-        logger.logError('insertAlarm', error);
         dirtyAlarms.set(alarm.id, alarm);
       }
       cacheAlarm(alarm);

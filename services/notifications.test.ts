@@ -37,6 +37,18 @@ describe('the sounding notification', () => {
     expect(harness.getPhoneState().soundingNotification?.isNewAlarm).toBe(false);
   });
 
+  test.each([
+    [10_000, false],
+    [30_000, true],
+  ])('%i ms into a flood, a text reopens the dismissed screen: %s', async (delayMs, expected) => {
+    await harness.addSource({ durationSec: 300 });
+    for (let index = 0; index < 5; index++) await harness.receiveSms();
+    await harness.clock.advance(delayMs);
+    await harness.phone.device.alarmPresenter.closeAlarmScreen();
+    await harness.receiveSms();
+    expect(harness.getPhoneState().isAlarmScreenVisible).toBe(expected);
+  });
+
   test('follows the device language', async () => {
     await harness.addSource();
     harness.phone.setConditions({ locale: { languageTags: ['fr-FR', 'sv-SE'] } });

@@ -7,6 +7,9 @@ import type { SqlDriver } from '@/types/sql-driver';
 
 import type { FakePhone } from '../fakes/fake-phone';
 
+/** The native player restarts a process that dies during playback after this delay. */
+const RECOVERY_DELAY_MS = 15_000;
+
 interface AppProcessState {
   /** Null while the process is dead. */
   services: Services | null;
@@ -41,6 +44,12 @@ export function createAppProcess(phone: FakePhone, driver: SqlDriver) {
   }
 
   function killApp(): void {
+    const { playback, scheduledTaskTime } = phone.store.getState();
+    const recoveryTime = Math.min(
+      device.clock.getTime() + RECOVERY_DELAY_MS,
+      scheduledTaskTime ?? Infinity,
+    );
+    if (playback !== null) void device.backgroundRunner.scheduleTask(recoveryTime);
     phone.killProcess();
     store.setState({ services: null, isAppOpen: false });
   }
