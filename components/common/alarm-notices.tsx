@@ -1,7 +1,7 @@
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -16,7 +16,7 @@ import { useRuntime } from '@/providers/runtime-context';
 import { Banner } from './banner';
 
 /** Full-width bars for unsaved alarms and for the way back to the alarm screen. */
-export function AlarmNotices() {
+export function AlarmNotices({ style }: Pick<ViewProps, 'style'>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { alarmPresenter } = useRuntime().device;
@@ -25,8 +25,9 @@ export function AlarmNotices() {
   const openAlarmScreen = useAsyncAction('openAlarmScreen', () => alarmPresenter.openAlarmScreen());
   const textProps = { color: 'onSounding', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE } as const;
 
+  if (unsavedCount === 0 && soundingCount === 0) return null;
   return (
-    <View>
+    <View style={style}>
       {unsavedCount > 0 && (
         <Banner
           tone="warning"

@@ -31,7 +31,7 @@ export function Screen({ header, footer, scrollRef, children }: ScreenProps) {
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
       {header}
-      <AlarmNotices />
+      <AlarmNotices style={styles.notices} />
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + CARET_MARGIN}
@@ -61,6 +61,7 @@ export function Screen({ header, footer, scrollRef, children }: ScreenProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  notices: { marginBottom: 12 },
   content: { flexGrow: 1, gap: 16, padding: SCREEN_PADDING, paddingTop: 4 },
   footer: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12, borderTopWidth: 1 },
 });

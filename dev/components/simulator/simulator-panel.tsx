@@ -53,6 +53,9 @@ export function SimulatorPanel({ isOpen, onClose }: { isOpen: boolean; onClose()
         <Card title="Phone" conditions={PHONE_CONDITIONS}>
           <ProcessControls />
         </Card>
+        <Card title="Data">
+          <DataControls />
+        </Card>
         <Card title="Time">
           <TimeControls />
         </Card>
@@ -61,9 +64,6 @@ export function SimulatorPanel({ isOpen, onClose }: { isOpen: boolean; onClose()
         <Card title="System settings" conditions={READINESS_CONDITIONS} />
         <Card title="Device" conditions={DEVICE_CONDITIONS}>
           <SwitchControl label="200% font size" isOn={isLargeFontOn()} onChange={setLargeFontOn} />
-        </Card>
-        <Card title="Data">
-          <DataControls />
         </Card>
       </div>
     </aside>
