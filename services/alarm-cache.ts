@@ -1,7 +1,7 @@
 import type { Database } from '@/database';
 import type { Alarm, AlarmState } from '@/types/alarm';
 import type { Device } from '@/types/device';
-import { isReplyInFlight } from '@/utils/alarm-status';
+import { getSoundingStart, isReplyInFlight } from '@/utils/alarm-status';
 
 import { restartSounding } from './alarm-transitions';
 
@@ -13,10 +13,6 @@ export type AlarmCache = ReturnType<typeof createAlarmCache>;
 
 function isActive(alarm: Alarm): boolean {
   return alarm.state === 'sounding' || alarm.nextRepeatAt !== null || isReplyInFlight(alarm);
-}
-
-function getSoundingStart(alarm: Alarm): number {
-  return alarm.expiresAt - alarm.durationSec * 1000;
 }
 
 /**

@@ -11,7 +11,12 @@ import { buildNotificationContent } from './notification-content';
 import { createNotificationThrottle } from './notification-throttle';
 import type { TaskTracker } from './task-tracker';
 
-export const FOLLOW_UP_STATES: AlarmState[] = ['not_acknowledged', 'ack_sms_failed'];
+const FOLLOW_UPS: { kind: FollowUpKind; state: AlarmState }[] = [
+  { kind: 'not_acknowledged', state: 'not_acknowledged' },
+  { kind: 'reply_failed', state: 'ack_sms_failed' },
+];
+
+export const FOLLOW_UP_STATES = FOLLOW_UPS.map(({ state }) => state);
 
 /** The newest alarm, the displayed count of the others, and one more to detect an overflow. */
 const QUERY_LIMIT = MAX_DISPLAYED_COUNT + 2;
@@ -50,15 +55,12 @@ export function createFollowUpNotifications(
     });
   }
 
-  function createUpdater(kind: FollowUpKind, state: AlarmState) {
-    const update = () => updateNotification(kind, state);
-    return { state, requestUpdate: createNotificationThrottle(device.clock, tasks, update) };
-  }
-
-  const updaters = [
-    createUpdater('not_acknowledged', 'not_acknowledged'),
-    createUpdater('reply_failed', 'ack_sms_failed'),
-  ];
+  const updaters = FOLLOW_UPS.map(({ kind, state }) => ({
+    state,
+    requestUpdate: createNotificationThrottle(device.clock, tasks, () =>
+      updateNotification(kind, state),
+    ),
+  }));
 
   return {
     /** `changedStates` are the states that alarms have entered or left. */

@@ -1,5 +1,5 @@
 import type { Alarm } from '@/types/alarm';
-import { isReplyInFlight } from '@/utils/alarm-status';
+import { getSoundingStart, isReplyInFlight } from '@/utils/alarm-status';
 
 import { finishReply, restartSounding, shiftDeadlines } from './alarm-transitions';
 import { applyClockChange, expireOverdueAlarms } from './deadlines';
@@ -10,7 +10,7 @@ import type { ServiceContext } from './service-context';
 /** A deadline further ahead than its whole period means a clock set back across a reboot. */
 function getExcessMs(alarm: Alarm, now: number): number {
   return alarm.nextRepeatAt === null
-    ? alarm.expiresAt - now - alarm.durationSec * 1000
+    ? getSoundingStart(alarm) - now
     : alarm.nextRepeatAt - now - (alarm.repeatIntervalSec ?? 0) * 1000;
 }
 

@@ -17,3 +17,8 @@ export function canRetryReply(alarm: Alarm): boolean {
     alarm.replyAttempts < MAX_REPLY_ATTEMPTS
   );
 }
+
+/** Returns the start of the alarm's latest sounding period. */
+export function getSoundingStart(alarm: Alarm): number {
+  return alarm.expiresAt - alarm.durationSec * 1000;
+}

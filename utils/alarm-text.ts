@@ -17,8 +17,8 @@ export function formatReplyNumber(alarm: Alarm): string {
   return formatSender(alarm.replyNumber ?? '').replaceAll(' ', '\u00A0');
 }
 
-export function getDisplayedBody(alarm: Alarm, t: TFunction): string {
-  return alarm.body.trim() || t('alarms.emptyBody');
+export function getDisplayedBody({ body }: Pick<Alarm, 'body'>, t: TFunction): string {
+  return body.trim() || t('alarms.emptyBody');
 }
 
 export function getAcknowledgeLabel(alarm: Alarm, t: TFunction): string {

@@ -1,14 +1,12 @@
+import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import type { TFunction } from 'i18next';
 
 import type { DeviceLocale } from '@/types/system-device';
 
-const SECONDS_PER_MINUTE = 60;
-const SECONDS_PER_HOUR = 3600;
-const SECONDS_PER_DAY = 86_400;
 /** Shorter durations are given in hours: "25 h" rather than "1 day 1 h". */
-const MIN_DURATION_IN_DAYS_SEC = 2 * SECONDS_PER_DAY;
+const MIN_DURATION_IN_DAYS_SEC = 2 * secondsInDay;
 
 /** Every `time` parameter is in epoch milliseconds. */
 export interface Formatter {
@@ -79,13 +77,12 @@ export function createFormatter(
 }
 
 function formatDuration(durationSec: number, t: TFunction): string {
-  const days =
-    durationSec >= MIN_DURATION_IN_DAYS_SEC ? Math.floor(durationSec / SECONDS_PER_DAY) : 0;
+  const days = durationSec >= MIN_DURATION_IN_DAYS_SEC ? Math.floor(durationSec / secondsInDay) : 0;
   const parts = [
     ['days', days],
-    ['hours', Math.floor((durationSec - days * SECONDS_PER_DAY) / SECONDS_PER_HOUR)],
-    ['minutes', Math.floor((durationSec % SECONDS_PER_HOUR) / SECONDS_PER_MINUTE)],
-    ['seconds', durationSec % SECONDS_PER_MINUTE],
+    ['hours', Math.floor((durationSec - days * secondsInDay) / secondsInHour)],
+    ['minutes', Math.floor((durationSec % secondsInHour) / secondsInMinute)],
+    ['seconds', durationSec % secondsInMinute],
   ] as const;
   return parts
     .filter(([unit, value]) => value > 0 || (unit === 'seconds' && durationSec === 0))
@@ -95,6 +92,6 @@ function formatDuration(durationSec: number, t: TFunction): string {
 
 /** Returns minutes and seconds, as in "4:05". */
 export function formatCountdown(remainingSec: number): string {
-  const seconds = String(remainingSec % SECONDS_PER_MINUTE).padStart(2, '0');
-  return `${Math.floor(remainingSec / SECONDS_PER_MINUTE)}:${seconds}`;
+  const seconds = String(remainingSec % secondsInMinute).padStart(2, '0');
+  return `${Math.floor(remainingSec / secondsInMinute)}:${seconds}`;
 }

@@ -12,7 +12,7 @@ import type { IconGlyph } from '@/components/ui/icon';
 import { MAX_REPLY_ATTEMPTS } from '@/config/limits';
 import type { Tone } from '@/config/theme';
 import type { Alarm } from '@/types/alarm';
-import { isReplyInFlight } from '@/utils/alarm-status';
+import { getSoundingStart, isReplyInFlight } from '@/utils/alarm-status';
 import { formatReplyNumber, joinDetails } from '@/utils/alarm-text';
 import type { Formatter } from '@/utils/formatter';
 
@@ -26,7 +26,7 @@ export interface TimelineEvent {
 
 /** Returns the alarm's events in the order of its life cycle. */
 export function getTimelineEvents(alarm: Alarm, t: TFunction, formatter: Formatter) {
-  const soundingStartedAt = alarm.expiresAt - alarm.durationSec * 1000;
+  const soundingStartedAt = getSoundingStart(alarm);
   const describeRepeat = (position: number) =>
     t('alarms.timeline.repeatCount', { position, total: alarm.maxRepeatCount });
 

@@ -5,6 +5,7 @@ import { SectionHeading } from '@/components/common/section-heading';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { IgnoredSms } from '@/types/source';
+import { getDisplayedBody } from '@/utils/alarm-text';
 
 import { NotePanel } from './note-panel';
 
@@ -28,7 +29,7 @@ export function SmsList({ title, summary, messages, maxLineCount }: SmsListProps
         <NotePanel
           key={id}
           caption={t('sourceOptions.receivedAt', { time: formatDateTime(receivedAt) })}
-          body={body.trim() || t('sourceOptions.filter.emptyBody')}
+          body={getDisplayedBody({ body }, t)}
           maxLineCount={maxLineCount}
         />
       ))}
