@@ -11,15 +11,15 @@ export function createAlarmPresenter(binding: SmsAlarmBinding, logger: Logger): 
     openAlarmScreen: () => binding.openAlarmScreen(),
     closeAlarmScreen: () => binding.closeAlarmScreen(),
     onAcknowledge(listener) {
-      function reportPresses() {
+      function emitAcknowledgements() {
         binding
           .takeAcknowledgedAlarmIds()
           .then((alarmIds) => alarmIds.forEach((alarmId) => listener(alarmId)))
           .catch((error) => logger.logError('takeAcknowledgedAlarmIds', error));
       }
-      const unsubscribe = subscribeToEvent(binding, 'onAcknowledge', reportPresses);
+      const unsubscribe = subscribeToEvent(binding, 'onAcknowledge', emitAcknowledgements);
       // A press that started the process was recorded before any listener existed.
-      reportPresses();
+      emitAcknowledgements();
       return unsubscribe;
     },
   };

@@ -21,7 +21,7 @@ export function useAlarmList(): AlarmListState {
       const isFlood = soundingAlarms.length >= FLOOD_ALARM_COUNT;
       if (historyVersion === loadedVersion || (isFlood && cancelThrottle)) return;
       loadedVersion = historyVersion;
-      void listStore.getState().reload();
+      void listStore.getState().reloadAlarms();
       if (!isFlood) return;
       cancelThrottle = device.clock.startTimer(() => {
         cancelThrottle = undefined;

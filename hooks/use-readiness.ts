@@ -26,12 +26,13 @@ export function useReadiness(): Readiness {
 
 export function usePermissions() {
   const { permissions } = useRuntime().device;
-  const { isLoading, permissionStates, deviceStatus, refresh } = useStore(useReadinessStore());
+  const { isLoading, permissionStates, deviceStatus, refreshStatus } =
+    useStore(useReadinessStore());
 
   async function grantPermission(name: PermissionName): Promise<void> {
     const isBlocked = permissionStates?.[name] === 'permanently_denied';
     await (isBlocked ? permissions.openSettings(name) : permissions.request(name));
-    await refresh();
+    await refreshStatus();
   }
 
   // Android has no API that reports restricted settings, so this is their observable symptom.
@@ -39,5 +40,5 @@ export function usePermissions() {
     deviceStatus?.isSideloaded === true &&
     [permissionStates?.receive_sms, permissionStates?.send_sms].includes('permanently_denied');
 
-  return { isLoading, states: permissionStates, isSmsRestricted, grantPermission, refresh };
+  return { isLoading, states: permissionStates, isSmsRestricted, grantPermission, refreshStatus };
 }

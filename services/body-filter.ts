@@ -9,7 +9,7 @@ export function isBodyAccepted(
   if (requiredPhrases.length === 0 && ignoredPhrases.length === 0) return true;
 
   const foldedBody = foldText(body);
-  // Word boundaries are strict for ignoring and lenient for requiring, so doubt always rings.
+  // `ignoredPhrases` use the stricter boundary, so an ambiguous match accepts the body.
   const isIgnored = (phrase: string) =>
     findPhraseEnd(foldedBody, foldText(phrase), isInsideToken) !== null;
   if (ignoredPhrases.some(isIgnored)) return false;

@@ -11,7 +11,7 @@ beforeEach(async () => {
   await harness.addSource();
   await insertGeneratedAlarms(harness.driver, 70);
   getState = createAlarmListStore(harness.services, harness.phone.device.logger).getState;
-  await getState().reload();
+  await getState().reloadAlarms();
 });
 
 test('the first read loads one page', () => {
@@ -19,39 +19,39 @@ test('the first read loads one page', () => {
 });
 
 test('paging yields every alarm once, newest first', async () => {
-  while (getState().hasMore) await getState().loadMore();
+  while (getState().hasMore) await getState().loadNextPage();
   expect(getState().alarms.map(({ id }) => id)).toEqual(
     Array.from({ length: 70 }, (_, index) => `generated-${69 - index}`),
   );
 });
 
 test('a reload keeps the loaded range', async () => {
-  await getState().loadMore();
-  await getState().reload();
+  await getState().loadNextPage();
+  await getState().reloadAlarms();
   expect(getState().alarms).toHaveLength(60);
 });
 
 test('a reload keeps the identity of an unchanged alarm', async () => {
   const [newestAlarm] = getState().alarms;
   await harness.receiveSms();
-  await getState().reload();
+  await getState().reloadAlarms();
   expect(getState().alarms[1]).toBe(newestAlarm);
 });
 
 test('reloads during a read merge into one', async () => {
   harness.callLog.length = 0;
-  await Promise.all(Array.from({ length: 50 }, () => getState().reload()));
+  await Promise.all(Array.from({ length: 50 }, () => getState().reloadAlarms()));
   expect(harness.callLog).toEqual(['sql.select', 'sql.select']);
 });
 
 test('the result of a superseded query is discarded', async () => {
-  void getState().reload();
+  void getState().reloadAlarms();
   await getState().setQuery({ filter: 'all', searchText: 'no such text' });
   expect(getState()).toMatchObject({ alarms: [], status: 'ready' });
 });
 
 test('a failed read gives the status failed', async () => {
   harness.failCalls('sql.select');
-  await getState().reload();
+  await getState().reloadAlarms();
   expect(getState().status).toBe('failed');
 });

@@ -10,9 +10,9 @@ export interface AlarmListState {
   status: 'loading' | 'ready' | 'failed';
   hasMore: boolean;
   setQuery(query: AlarmQuery): Promise<void>;
-  loadMore(): Promise<void>;
+  loadNextPage(): Promise<void>;
   /** Reads the loaded range again. */
-  reload(): Promise<void>;
+  reloadAlarms(): Promise<void>;
 }
 
 /** Keeps the identity of each unchanged alarm, so that its row does not render again. */
@@ -72,7 +72,7 @@ export function createAlarmListStore({ history }: Services, logger: Logger) {
       activeRead = null;
     }
 
-    function reload(): Promise<void> {
+    function reloadAlarms(): Promise<void> {
       isReloadRequested = true;
       return (activeRead ??= processRequests());
     }
@@ -82,15 +82,15 @@ export function createAlarmListStore({ history }: Services, logger: Logger) {
       alarms: [],
       status: 'loading',
       hasMore: false,
-      reload,
+      reloadAlarms,
 
       setQuery(query) {
         nextCursor = null;
         set({ query, alarms: [], status: 'loading', hasMore: false });
-        return reload();
+        return reloadAlarms();
       },
 
-      loadMore() {
+      loadNextPage() {
         isNextPageRequested = true;
         return (activeRead ??= processRequests());
       },

@@ -69,8 +69,8 @@ it('discards a response that arrives after a newer one', async () => {
   jest
     .spyOn(device.permissions, 'getStates')
     .mockReturnValueOnce(new Promise((resolve) => (resolveStaleRead = resolve)));
-  const staleRefresh = store.getState().refresh();
-  await store.getState().refresh();
+  const staleRefresh = store.getState().refreshStatus();
+  await store.getState().refreshStatus();
 
   resolveStaleRead(createPermissionStates('denied'));
   await staleRefresh;
@@ -80,10 +80,10 @@ it('discards a response that arrives after a newer one', async () => {
 
 it('clears only the value whose read fails', async () => {
   const { device, store } = createFixture();
-  await store.getState().refresh();
+  await store.getState().refreshStatus();
   jest.spyOn(device.systemSettings, 'getStatus').mockRejectedValue(new Error('binder failure'));
 
-  await store.getState().refresh();
+  await store.getState().refreshStatus();
 
   expect(store.getState()).toMatchObject({
     deviceStatus: null,
@@ -96,7 +96,7 @@ it('logs a failed read', async () => {
   const error = new Error('binder failure');
   jest.spyOn(device.permissions, 'getStates').mockRejectedValue(error);
 
-  await store.getState().refresh();
+  await store.getState().refreshStatus();
 
   expect(phone.store.getState().loggedErrors).toEqual([
     { operation: 'readPermissionStates', error },

@@ -12,7 +12,7 @@ interface ReadinessState {
   permissionStates: PermissionStates | null;
   deviceStatus: DeviceStatus | null;
   /** Reads the device again. Never rejects. */
-  refresh(): Promise<void>;
+  refreshStatus(): Promise<void>;
   /** Refreshes now and on every device change, until the returned function is called. */
   observeDevice(): Unsubscribe;
 }
@@ -45,7 +45,7 @@ export function createReadinessStore({
     permissionStates: null,
     deviceStatus: null,
 
-    async refresh() {
+    async refreshStatus() {
       const requestId = ++latestRequestId;
       const [permissionStates, deviceStatus] = await Promise.all([
         readOrNull('readPermissionStates', () => permissions.getStates()),
@@ -55,7 +55,7 @@ export function createReadinessStore({
     },
 
     observeDevice() {
-      const startRefresh = () => void get().refresh();
+      const startRefresh = () => void get().refreshStatus();
       const subscriptions = [systemSettings.onChange(startRefresh), ringer.onChange(startRefresh)];
       startRefresh();
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -22,11 +22,11 @@ import type { AlarmQuery } from '@/types/alarm';
 
 export function AlarmsScreen() {
   const { t } = useTranslation();
-  const { query, alarms, status, hasMore, setQuery, loadMore, reload } = useAlarmList();
+  const { query, alarms, status, hasMore, setQuery, loadNextPage, reloadAlarms } = useAlarmList();
   const [isSearching, setIsSearching] = useState(false);
   const isHistoryEmpty =
     status === 'ready' && alarms.length === 0 && query.filter === 'all' && !isSearching;
-  const retryAction = { label: t('common.retry'), onPress: () => void reload() };
+  const retryAction = { label: t('common.retry'), onPress: () => void reloadAlarms() };
 
   function changeQuery({
     filter = query.filter,
@@ -79,7 +79,7 @@ export function AlarmsScreen() {
           alarms={alarms}
           header={listHeader}
           footer={hasMore && status === 'ready' ? <LoadingState /> : null}
-          onEndReached={() => void loadMore()}
+          onEndReached={() => void loadNextPage()}
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>

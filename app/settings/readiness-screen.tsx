@@ -11,7 +11,7 @@ import { findVendor } from '@/utils/vendor';
 export function ReadinessScreen() {
   const { t } = useTranslation();
   const readiness = useReadiness();
-  const { refresh } = usePermissions();
+  const { refreshStatus } = usePermissions();
   const result = 'checks' in readiness ? readiness : undefined;
 
   return (
@@ -21,7 +21,7 @@ export function ReadinessScreen() {
         <Banner
           tone="warning"
           message={t('readiness.summary.unknown')}
-          action={{ label: t('readiness.checkAgain'), onPress: refresh }}
+          action={{ label: t('readiness.checkAgain'), onPress: refreshStatus }}
         />
       )}
       {result && <ReadinessReport {...result} />}

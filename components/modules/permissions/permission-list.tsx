@@ -12,7 +12,7 @@ import { RestrictedSettingsCard } from './restricted-settings-card';
 
 export function PermissionList() {
   const { t } = useTranslation();
-  const { isLoading, states, isSmsRestricted, refresh } = usePermissions();
+  const { isLoading, states, isSmsRestricted, refreshStatus } = usePermissions();
   const openFix = useReadinessFix();
 
   if (isLoading) return <LoadingState />;
@@ -21,7 +21,7 @@ export function PermissionList() {
       <Banner
         tone="danger"
         message={t('permissions.readFailed')}
-        action={{ label: t('common.retry'), onPress: refresh }}
+        action={{ label: t('common.retry'), onPress: refreshStatus }}
       />
     );
   }
